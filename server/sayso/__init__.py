@@ -1,0 +1,1 @@
+"""The Sayso server: HTTP API, background worker and operator commands."""
