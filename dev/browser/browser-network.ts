@@ -1,0 +1,11 @@
+import type { Network } from '@/services/network';
+
+export const browserNetwork: Network = {
+  isOnline: async () => navigator.onLine,
+  onChange(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
