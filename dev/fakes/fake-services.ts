@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import { disabledCrashReporter } from '@/services/crash-reporter';
 import type { Services } from '@/services/services';
+import { createWebSocket } from '@/services/web-socket';
 import { FakeAppleSignIn } from '@dev/fakes/fake-apple-sign-in';
 import { FakeBilling } from '@dev/fakes/fake-billing';
 import { FakeFiles } from '@dev/fakes/fake-files';
@@ -19,6 +20,7 @@ export function createFakeServices(apiUrl: string) {
     appleSignIn: new FakeAppleSignIn(),
     billing: new FakeBilling(),
     crashReporter: { ...disabledCrashReporter },
+    createWebSocket,
     files: new FakeFiles(),
     keyValueStorage: new MemoryStorage(),
     location: new FakeLocation(),

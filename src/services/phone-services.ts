@@ -11,6 +11,7 @@ import { sharing } from '@/services/sharing';
 import { SheetTextInput } from '@/services/sheet-text-input';
 import { storeReview } from '@/services/store-review';
 import { tokenStorage } from '@/services/token-storage';
+import { createWebSocket } from '@/services/web-socket';
 
 export function createPhoneServices(apiUrl: string): Services {
   return {
@@ -18,6 +19,7 @@ export function createPhoneServices(apiUrl: string): Services {
     appleSignIn,
     billing: unavailableBilling,
     crashReporter: disabledCrashReporter,
+    createWebSocket,
     files,
     keyValueStorage,
     location,

@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 import type { AppleSignIn } from '@/services/apple-sign-in';
 import type { Billing } from '@/services/billing';
 import type { CrashReporter } from '@/services/crash-reporter';
@@ -10,6 +12,7 @@ import type { Sharing } from '@/services/sharing';
 import type { SheetTextInputComponent } from '@/services/sheet-text-input';
 import type { StoreReview } from '@/services/store-review';
 import type { TokenStorage } from '@/services/token-storage';
+import type { LiveSocket } from '@/services/web-socket';
 
 /** Everything that the app needs from its environment. An entry point passes it to `App`. */
 export interface Services {
@@ -18,7 +21,10 @@ export interface Services {
   appleSignIn: AppleSignIn;
   billing: Billing;
   crashReporter: CrashReporter;
+  createWebSocket: (url: string) => LiveSocket;
   files: Files;
+  /** Replaces axios's default transport. */
+  httpAdapter?: AxiosAdapter;
   keyValueStorage: KeyValueStorage;
   location: Location;
   network: Network;
