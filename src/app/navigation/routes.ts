@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+import type { Category } from '@/domain/records';
+
+export type TabParams = {
+  Library: undefined;
+  Inbox: undefined;
+  People: { segment?: 'recommenders' | 'connections'; code?: string } | undefined;
+  Lists: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  QuickAdd:
+    { text?: string; category?: Category; folderId?: string; personId?: string } | undefined;
+  FindDetails: { itemId: string };
+  ItemDetail: { itemId: string };
+  EditItem: { itemId: string };
+  Person: { personId: string };
+  Import: { jobId?: string } | undefined;
+  Folders: undefined;
+  Folder: { folderId: string };
+  RankedList: { listId: string };
+  Stats: undefined;
+  Paywall: undefined;
+  SyncProblems: undefined;
+  Credits: undefined;
+};
+
+export interface ScreenProps<Name extends keyof (StackParams & TabParams)> {
+  route: RouteProp<StackParams & TabParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` in every screen and sheet.
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { LibraryScreen } from '@/app/library/library-screen';
+import { ListsScreen } from '@/app/lists/lists-screen';
+import type { TabParams } from '@/app/navigation/routes';
+import { TabBar } from '@/app/navigation/tab-bar';
+import { PeopleScreen } from '@/app/people/people-screen';
+import { SettingsScreen } from '@/app/settings/settings-screen';
+import { InboxScreen } from '@/app/sharing/inbox-screen';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="People" component={PeopleScreen} />
+      <Tab.Screen name="Lists" component={ListsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common/screen';
+
+export function SignInScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,100 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CurrentSheetContext } from '@/contexts/sheet-context';
+import { useTheme } from '@/contexts/theme-context';
+import { useBackButton } from '@/hooks/use-back-button';
+import { GUTTER } from '@/lib/theme';
+
+const ANIMATION_DURATION_MS = 250;
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+
+interface SheetProps {
+  children: ReactNode;
+  isClosing: boolean;
+  onCloseStart: () => void;
+  onCloseEnd: () => void;
+}
+
+/** One bottom sheet of SheetProvider's stack. Features open sheets with `showSheet`. */
+export function Sheet({ children, isClosing, onCloseStart, onCloseEnd }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const currentSheet = useMemo(() => ({ closeSheet: onCloseStart }), [onCloseStart]);
+
+  useBackButton(onCloseStart, !isClosing);
+
+  useEffect(() => {
+    if (!isClosing) return;
+    sheetRef.current?.forceClose();
+    // BottomSheet omits `onClose` when it is closed before it has finished opening.
+    const timer = setTimeout(onCloseEnd, ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing, onCloseEnd]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        onPress={onCloseStart}
+        accessibilityLabel={t('actions.close')}
+        accessibilityHint=""
+      />
+    ),
+    [onCloseStart, t],
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-hidden={isClosing}
+      onAccessibilityEscape={onCloseStart}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? 'none' : 'auto' }]}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        maxDynamicContentSize={windowHeight - insets.top - GUTTER}
+        backdropComponent={renderBackdrop}
+        backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
+        handleIndicatorStyle={[styles.handle, { backgroundColor: colors.primary }]}
+        onClose={onCloseStart}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-5 pt-1" style={{ paddingBottom: insets.bottom + GUTTER }}>
+            <CurrentSheetContext value={currentSheet}>{children}</CurrentSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  handle: { width: 40 },
+});
