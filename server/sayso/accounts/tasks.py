@@ -1,0 +1,3 @@
+from sayso.core.jobs import Job
+
+JOBS: list[Job] = []

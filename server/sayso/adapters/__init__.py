@@ -1,0 +1,1 @@
+"""Interfaces to external systems, each with its production implementation."""

@@ -1,0 +1,93 @@
+"""Assembles the HTTP API."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import APIRouter, Depends, FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from sayso.adapters.bundle import Adapters
+from sayso.artwork import router as artwork
+from sayso.auth.dependencies import authenticate_request
+from sayso.catalog import router as catalog
+from sayso.core import health
+from sayso.core.body_limit import BodyLimitMiddleware
+from sayso.core.error_handlers import register_error_handlers
+from sayso.core.errors import (
+    AccountDeletedError,
+    BodyTooLargeError,
+    ServiceUnavailableError,
+    SessionExpiredError,
+    describe_errors,
+)
+from sayso.core.runtime import Runtime
+from sayso.core.settings import Settings
+from sayso.imports import router as imports
+from sayso.sharing import router as sharing
+from sayso.sync import router as sync
+
+API_PREFIX = "/api/v1"
+
+PUBLIC_ROUTERS = [health.public_router, catalog.public_router]
+PRIVATE_ROUTERS = [
+    catalog.router,
+    sync.router,
+    artwork.router,
+    sharing.router,
+    imports.router,
+]
+
+DEFAULT_MAX_BODY_BYTES = 64 * 1024
+# A 5 MiB file and its multipart framing.
+LARGE_MAX_BODY_BYTES = 5 * 1024 * 1024 + DEFAULT_MAX_BODY_BYTES
+LARGE_BODY_PATHS = ["/sync/push", "/artwork/", "/imports"]
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    """Build the API. Raise ConfigurationError when `settings` has no secret key."""
+    settings.require_secret_key()
+    app = build_routes()
+    app.state.runtime = Runtime(settings, adapters)
+    register_error_handlers(app)
+    app.add_middleware(
+        BodyLimitMiddleware,
+        default_max_bytes=DEFAULT_MAX_BODY_BYTES,
+        max_bytes_by_path_prefix={
+            API_PREFIX + path: LARGE_MAX_BODY_BYTES for path in LARGE_BODY_PATHS
+        },
+    )
+    return app
+
+
+def build_routes() -> FastAPI:
+    """Build an app that has routes but no resources, which is enough to describe the API."""
+    app = FastAPI(
+        title="Sayso",
+        version=version("sayso"),
+        lifespan=_manage_resources,
+        generate_unique_id_function=_get_operation_id,
+        responses=describe_errors(BodyTooLargeError, ServiceUnavailableError),
+        openapi_url=f"{API_PREFIX}/openapi.json",
+        docs=None,
+    )
+    private_router = APIRouter(
+        dependencies=[Depends(authenticate_request)],
+        responses=describe_errors(SessionExpiredError, AccountDeletedError),
+    )
+    for router in PRIVATE_ROUTERS:
+        private_router.include_router(router)
+    for router in (*PUBLIC_ROUTERS, private_router):
+        app.include_router(router, prefix=API_PREFIX)
+    return app
+
+
+@asynccontextmanager
+async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.runtime.close()
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)

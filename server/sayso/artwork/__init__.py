@@ -1,0 +1,1 @@
+"""Photos that users upload as artwork."""

@@ -1,0 +1,1 @@
+"""Catalog and place search."""

@@ -1,0 +1,7 @@
+"""The current time."""
+
+from datetime import UTC, datetime
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)

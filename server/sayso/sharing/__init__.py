@@ -1,0 +1,1 @@
+"""Invites, connections, sends, the inbox and push delivery."""
