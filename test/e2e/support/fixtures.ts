@@ -1,0 +1,64 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import type { BrowserServices } from '@dev/browser/browser-services';
+import { TOKEN_KEY } from '@dev/fakes/fake-token-storage';
+
+import { getAppUrl, getNextApiUrl } from './addresses';
+import { TestUser, type UserOptions } from './test-user';
+
+interface OpenOptions {
+  /** A deep link's path, such as /invite/ABCD2345. */
+  path?: string;
+  /** Runs in the page before each render of the app, so it cannot use the test's variables. */
+  configureServices?: (services: BrowserServices) => void;
+}
+
+interface Fixtures {
+  /** A new free account. */
+  user: TestUser;
+  createUser: (options?: UserOptions) => Promise<TestUser>;
+  /** Opens the app on a new device: signed in as `user`, or at Sign-in without one. */
+  openApp: (user?: TestUser, options?: OpenOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  createUser: async ({}, provide) => provide(TestUser.signIn),
+
+  user: async ({ createUser }, provide) => provide(await createUser()),
+
+  openApp: async ({ browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+
+    await provide(async (user, { path = '/', configureServices = () => {} } = {}) => {
+      const origin = getAppUrl();
+      // Each device has a session of its own, so signing out leaves `user.api` usable.
+      const session = user && (await TestUser.signIn({ email: user.email }));
+      const localStorage = session ? [{ name: TOKEN_KEY, value: session.token }] : [];
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      });
+      contexts.push(context);
+      await context.addInitScript(`window.configureServices = (services) => {
+        services.apiUrl = ${JSON.stringify(getNextApiUrl())};
+        (${configureServices})(services);
+      }`);
+
+      const page = await context.newPage();
+      page.on('pageerror', (error) => uncaughtErrors.push(error));
+      await page.goto(origin + path);
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors, 'The app threw uncaught errors').toEqual([]);
+  },
+});
+
+export { expect };
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  // The tab bar comes after any tabs of the screen itself.
+  await page.getByRole('tablist').last().getByRole('tab', { name }).click();
+}
