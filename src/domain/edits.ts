@@ -4,7 +4,7 @@ type EditOf<E extends Entity> =
   | { type: 'create'; entity: E; id: string; fields: RecordFields<E> }
   | { type: 'update'; entity: E; id: string; fields: Partial<RecordFields<E>> }
   | { type: 'delete'; entity: E; id: string }
-  | { type: 'restore'; entity: E; id: string; fields: RecordFields<E> };
+  | { type: 'restore'; entity: E; id: string; fields: RecordFields<E>; deletedAt: string };
 
 /**
  * One write to one record. Domain functions return edits and `applyEdits` commits them.

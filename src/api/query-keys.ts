@@ -1,0 +1,4 @@
+/** Each account has its own query client, so no key needs the user id. */
+export const queryKeys = {
+  account: () => ['account'] as const,
+};

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Category } from '@/domain/records';
+
+import type { AccountStorage } from './account-storage';
+
+/** Choices that one account makes on one device. They are not synced. */
+export interface Preferences {
+  libraryView: 'list' | 'grid';
+  librarySort: 'dateAdded' | 'rating' | 'mostRecommended';
+  lastFolderIds: Partial<Record<Category, string>>;
+  checkOffCount: number;
+  /** The app version in which the store review was last requested. */
+  reviewRequestedVersion: string | null;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  libraryView: 'list',
+  librarySort: 'dateAdded',
+  lastFolderIds: {},
+  checkOffCount: 0,
+  reviewRequestedVersion: null,
+};
+
+const PREFERENCES_KEY = 'preferences';
+
+export async function openPreferences(
+  storage: AccountStorage,
+  reportError: (error: unknown) => void,
+): Promise<StoreApi<Preferences>> {
+  const stored = (await storage.readJson(PREFERENCES_KEY)) as Partial<Preferences> | undefined;
+  const store = createStore<Preferences>(() => ({ ...DEFAULT_PREFERENCES, ...stored }));
+  store.subscribe((preferences) =>
+    storage.writeJson(PREFERENCES_KEY, preferences).catch(reportError),
+  );
+  return store;
+}
