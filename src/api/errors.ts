@@ -1,31 +1,23 @@
 import { isAxiosError } from 'axios';
 
-interface ApiErrorDetails {
-  /** Null when there was no answer. */
-  status?: number | null;
-  body?: Readonly<Record<string, unknown>>;
-  retryAfterSeconds?: number | null;
-}
-
 /** Every request made through the API client rejects with this. */
 export class ApiError extends Error {
-  /** The server's error code, `offline` for no answer, or `server_error` for an answer without one. */
+  /** The server's error code, `offline` for no answer, or `unknown` for an answer without one. */
   readonly code: string;
+  /** Null when there was no answer. */
   readonly status: number | null;
+  /** When a rate limit ends. */
+  readonly retryAt: Date | null;
   /** The response body, for errors that carry more than a code. */
   readonly body: Readonly<Record<string, unknown>>;
-  readonly retryAfterSeconds: number | null;
 
-  constructor(
-    code: string,
-    { status = null, body = {}, retryAfterSeconds = null }: ApiErrorDetails = {},
-  ) {
+  constructor(code: string, status: number | null = null, body: Record<string, unknown> = {}) {
     super(`API request failed with code ${code} (HTTP status ${status ?? 'none'})`);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
+    this.retryAt = typeof body.retryAt === 'string' ? new Date(body.retryAt) : null;
     this.body = body;
-    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 
@@ -35,11 +27,7 @@ export function toApiError(error: unknown): ApiError {
 
   const body: Record<string, unknown> =
     typeof response.data === 'object' ? { ...response.data } : {};
-  return new ApiError(typeof body.code === 'string' ? body.code : 'server_error', {
-    status: response.status,
-    body,
-    retryAfterSeconds: Number(response.headers['retry-after']) || null,
-  });
+  return new ApiError(typeof body.code === 'string' ? body.code : 'unknown', response.status, body);
 }
 
 /** Returns `unknown` for an error that did not come from the API client. */

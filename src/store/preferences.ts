@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SortOrder } from '@/domain/library-query';
 import type { Category } from '@/domain/records';
 
 import type { AccountStorage } from './account-storage';
@@ -7,7 +8,7 @@ import type { AccountStorage } from './account-storage';
 /** Choices that one account makes on one device. They are not synced. */
 export interface Preferences {
   libraryView: 'list' | 'grid';
-  librarySort: 'dateAdded' | 'rating' | 'mostRecommended';
+  librarySort: SortOrder;
   lastFolderIds: Partial<Record<Category, string>>;
   checkOffCount: number;
   /** The app version in which the store review was last requested. */

@@ -77,7 +77,7 @@ export class SyncEngine {
     if (!(error instanceof ApiError)) this.options.reportError(error);
     // An aborted cycle says nothing about the server; `handleNetworkChange` has set the state.
     if (!this.abortController.signal.aborted) this.setErrorCode(getErrorCode(error));
-    return error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
+    return error instanceof ApiError && error.retryAt ? error.retryAt.getTime() - Date.now() : 0;
   }
 
   private setErrorCode(errorCode: string | null): void {

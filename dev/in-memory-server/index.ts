@@ -1,0 +1,10 @@
+import { addAccountRoutes } from './account-routes';
+import { InMemoryServer } from './server';
+import { addSyncRoutes } from './sync-routes';
+
+export function createInMemoryServer(): InMemoryServer {
+  const server = new InMemoryServer();
+  addAccountRoutes(server);
+  addSyncRoutes(server);
+  return server;
+}
