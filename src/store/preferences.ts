@@ -13,6 +13,8 @@ export interface Preferences {
   checkOffCount: number;
   /** The app version in which the store review was last requested. */
   reviewRequestedVersion: string | null;
+  /** Messages typed in the Send sheet and not yet sent. */
+  sendDrafts: Record<string, string>;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -21,6 +23,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   lastFolderIds: {},
   checkOffCount: 0,
   reviewRequestedVersion: null,
+  sendDrafts: {},
 };
 
 const PREFERENCES_KEY = 'preferences';

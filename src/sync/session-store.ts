@@ -22,7 +22,7 @@ type SessionServices = Pick<
   'apiUrl' | 'crashReporter' | 'files' | 'httpAdapter' | 'keyValueStorage' | 'tokenStorage'
 >;
 
-const USER_KEY = 'session/user';
+export const USER_KEY = 'session/user';
 
 /** Who is signed in. The token and the last known user are stored, so a launch needs no network. */
 export class SessionStore {
