@@ -15,6 +15,7 @@ export interface Preferences {
   reviewRequestedVersion: string | null;
   /** Messages typed in the Send sheet and not yet sent. */
   sendDrafts: Record<string, string>;
+  lastRecommender: { personId: string; savedAt: string } | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -24,6 +25,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   checkOffCount: 0,
   reviewRequestedVersion: null,
   sendDrafts: {},
+  lastRecommender: null,
 };
 
 const PREFERENCES_KEY = 'preferences';
