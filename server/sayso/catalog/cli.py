@@ -1,3 +1,47 @@
+"""The `sayso catalog` commands."""
+
+from pathlib import Path
+from typing import Annotated
+
 import typer
+from rich.console import Console
+from rich.progress import Progress
+
+from sayso.catalog.loading.pipeline import load_catalog
+from sayso.catalog.loading.report import DumpFormatError, LoadReport
+from sayso.catalog.readers.formats import DumpFormat
+from sayso.core.runtime import open_runtime
 
 cli = typer.Typer(help="Load and maintain the catalog.", no_args_is_help=True)
+
+
+@cli.command("load")
+def load_dump(
+    paths: Annotated[list[Path], typer.Argument(exists=True, help="Files or directories.")],
+    dump_format: Annotated[
+        DumpFormat, typer.Option("--format", help="The source of the files.")
+    ] = DumpFormat.JSONL,
+) -> None:
+    """Add or update entries from downloaded files, then update the items that users saved."""
+    with open_runtime() as runtime:
+        try:
+            with _create_progress() as progress:
+                report = load_catalog(runtime, paths, dump_format, progress)
+        except DumpFormatError as error:
+            typer.echo(f"Nothing was loaded: {error}", err=True)
+            raise typer.Exit(1) from None
+        _print_load_report(report)
+
+
+def _create_progress() -> Progress:
+    return Progress(console=Console(stderr=True), transient=True)
+
+
+def _print_load_report(report: LoadReport) -> None:
+    for example in report.rejection_examples:
+        typer.echo(f"Rejected {example}", err=True)
+    typer.echo(
+        f"Added {report.added_count}, updated {report.updated_count}, "
+        f"unchanged {report.unchanged_count}, unmatched {report.unmatched_count}, "
+        f"rejected {report.rejected_count}."
+    )

@@ -1,4 +1,87 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Path, Query
+from fastapi.responses import FileResponse
+from sqlalchemy import select
+
+from sayso.catalog.artwork.images import ARTWORK_NAME_PATTERN, get_artwork_key
+from sayso.catalog.credits import get_credit
+from sayso.catalog.matching import find_identified_entry
+from sayso.catalog.models import CatalogSource
+from sayso.catalog.schemas import (
+    CatalogResults,
+    Category,
+    SourceCredit,
+    SourceCredits,
+)
+from sayso.catalog.search.query import Location
+from sayso.catalog.search.service import search_entries
+from sayso.core.errors import InvalidRequestError, NotFoundError, describe_errors
+from sayso.core.runtime import CurrentRuntime
+from sayso.core.schemas import Text
 
 router = APIRouter(tags=["catalog"])
 public_router = APIRouter(tags=["catalog"])
+
+QueryText = Annotated[Text, Query(min_length=1, max_length=200)]
+
+
+@router.get("/catalog/search")
+def search_catalog(
+    runtime: CurrentRuntime, query: QueryText, category: Category | None = None
+) -> CatalogResults:
+    """Search one category, or without `category` all of them except places."""
+    with runtime.transaction() as session:
+        return CatalogResults(results=search_entries(session, query, category))
+
+
+@router.get("/places/search")
+def search_places(
+    runtime: CurrentRuntime,
+    query: QueryText,
+    lat: Annotated[float | None, Query(ge=-90, le=90)] = None,
+    lng: Annotated[float | None, Query(ge=-180, le=180)] = None,
+) -> CatalogResults:
+    """Search places by name and address. `lat` and `lng` favor nearby ones and are not stored."""
+    location = None if lat is None or lng is None else Location(lat, lng)
+    if location is None and lat != lng:
+        raise InvalidRequestError("lat and lng must be given together.")
+    with runtime.transaction() as session:
+        return CatalogResults(results=search_entries(session, query, "place", location))
+
+
+@router.get("/catalog/lookup")
+def look_up_entry(
+    runtime: CurrentRuntime,
+    scheme: Annotated[str, Query(pattern=r"^[A-Za-z0-9]{1,40}$")],
+    value: Annotated[Text, Query(min_length=1, max_length=300)],
+) -> CatalogResults:
+    """Find the entry with an external identifier. `results` has one entry or none."""
+    with runtime.transaction() as session:
+        entry = find_identified_entry(session, scheme, value)
+    return CatalogResults(results=[entry] if entry else [])
+
+
+@router.get("/catalog/sources")
+def list_catalog_sources(runtime: CurrentRuntime) -> SourceCredits:
+    """List the credits of the sources that have been loaded."""
+    with runtime.transaction() as session:
+        source_credits = {get_credit(name) for name in session.scalars(select(CatalogSource.name))}
+    ordered = sorted(source_credits, key=lambda credit: credit.name.casefold())
+    return SourceCredits(sources=[SourceCredit.model_validate(credit) for credit in ordered])
+
+
+@public_router.get(
+    "/catalog/artwork/{name}",
+    response_class=FileResponse,
+    responses={200: {"content": {"image/jpeg": {}}}, **describe_errors(NotFoundError)},
+)
+def get_catalog_artwork(
+    runtime: CurrentRuntime, name: Annotated[str, Path(pattern=ARTWORK_NAME_PATTERN)]
+) -> FileResponse:
+    """Serve an image. Its name is a hash of its content, so it can be cached forever."""
+    path = runtime.adapters.files.get_path(get_artwork_key(name))
+    if not path.is_file():
+        raise NotFoundError
+    headers = {"Cache-Control": "public, max-age=31536000, immutable"}
+    return FileResponse(path, media_type="image/jpeg", headers=headers)

@@ -1,0 +1,1 @@
+"""Copies of catalog artwork in the server's own storage."""

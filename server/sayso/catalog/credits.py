@@ -1,0 +1,38 @@
+"""The credits that the catalog's sources require."""
+
+from typing import NamedTuple
+
+STARTER_SOURCE = "sayso"
+
+
+class Credit(NamedTuple):
+    name: str
+    license: str | None = None
+    url: str | None = None
+
+
+_CREDITS = {
+    STARTER_SOURCE: Credit("Sayso"),
+    "omdb.org": Credit("omdb.org", "CC BY 2.0 DE", "https://www.omdb.org"),
+    "tvmaze": Credit("TVmaze", "CC BY-SA", "https://www.tvmaze.com"),
+    "openlibrary": Credit("Open Library", None, "https://openlibrary.org"),
+    "musicbrainz": Credit("MusicBrainz", "CC0", "https://musicbrainz.org"),
+    "podcastindex": Credit("Podcast Index", None, "https://podcastindex.org"),
+    "overture": Credit(
+        "Overture Maps Foundation",
+        "CDLA-Permissive-2.0; Foursquare data Apache-2.0",
+        "https://overturemaps.org",
+    ),
+    "wikidata": Credit("Wikidata", "CC0", "https://www.wikidata.org"),
+    "wikipedia": Credit("Wikipedia", "CC BY-SA 4.0", "https://en.wikipedia.org"),
+    "goodbooks-10k": Credit(
+        "goodbooks-10k", "CC BY-SA 4.0", "https://github.com/zygmuntz/goodbooks-10k"
+    ),
+    "openbrewerydb": Credit("Open Brewery DB", "MIT", "https://www.openbrewerydb.org"),
+}
+
+
+def get_credit(source: str) -> Credit:
+    """Return the credit of `source`, which may carry a release suffix as in "overture-2026-08"."""
+    name = source.lower().replace(" ", "")
+    return _CREDITS.get(name) or _CREDITS.get(name.partition("-")[0]) or Credit(source)

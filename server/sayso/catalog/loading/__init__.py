@@ -1,0 +1,1 @@
+"""The pipeline that merges source records into catalog entries."""

@@ -1,0 +1,73 @@
+"""Bulk lookups of entries by identifier and by title, for matching and for merging sources."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+
+class EntrySummary(NamedTuple):
+    """The fields that decide whether an entry is a given work."""
+
+    id: UUID
+    category: str
+    title: str
+    alternative_titles: list[str]
+    year: int | None
+    creator: str | None
+    address: str | None
+    lat: float | None
+    lng: float | None
+    identifiers: list[str]
+    sources: list[str]
+
+
+_SUMMARY_COLUMNS = ", ".join(f"entry.{name}" for name in EntrySummary._fields)
+# OFFSET 0 keeps each lateral subquery an index lookup while a load outgrows the table statistics.
+_BY_IDENTIFIER = text(f"""
+    SELECT query.identifier, {_SUMMARY_COLUMNS}
+    FROM unnest(CAST(:identifiers AS text[])) AS query(identifier),
+        LATERAL (
+            SELECT entry_id FROM catalog_identifiers WHERE identifier = query.identifier OFFSET 0
+        ) AS match,
+        LATERAL (SELECT * FROM catalog_entries WHERE id = match.entry_id OFFSET 0) AS entry
+""")
+_BY_TITLE_KEY = text(f"""
+    SELECT query.title_key, {_SUMMARY_COLUMNS}
+    FROM unnest(CAST(:categories AS text[]), CAST(:title_keys AS text[]))
+            AS query(category, title_key),
+        LATERAL (
+            SELECT DISTINCT entry_id FROM catalog_titles
+            WHERE category = query.category AND title_key = query.title_key
+        ) AS match,
+        LATERAL (SELECT * FROM catalog_entries WHERE id = match.entry_id OFFSET 0) AS entry
+""")
+
+
+def find_by_identifiers(
+    session: Session, identifiers: Iterable[str]
+) -> defaultdict[str, list[EntrySummary]]:
+    entries = defaultdict(list)
+    rows = session.execute(_BY_IDENTIFIER, {"identifiers": list(set(identifiers))})
+    for identifier, *values in rows.all():
+        entries[identifier].append(EntrySummary._make(values))
+    return entries
+
+
+def find_by_title_keys(
+    session: Session, keys: Iterable[tuple[str, str]]
+) -> defaultdict[tuple[str, str], list[EntrySummary]]:
+    """Return the entries that have a title with each of `keys`, given as (category, title key)."""
+    unique_keys = set(keys)
+    parameters = {
+        "categories": [category for category, _ in unique_keys],
+        "title_keys": [title_key for _, title_key in unique_keys],
+    }
+    entries = defaultdict(list)
+    for title_key, *values in session.execute(_BY_TITLE_KEY, parameters).all():
+        entry = EntrySummary._make(values)
+        entries[entry.category, title_key].append(entry)
+    return entries
