@@ -8,8 +8,10 @@ from fastapi import APIRouter, Depends, FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from sayso.accounts import router as accounts
 from sayso.adapters.bundle import Adapters
 from sayso.artwork import router as artwork
+from sayso.auth import router as auth
 from sayso.auth.dependencies import authenticate_request
 from sayso.catalog import router as catalog
 from sayso.core import health
@@ -25,13 +27,24 @@ from sayso.core.errors import (
 from sayso.core.runtime import Runtime
 from sayso.core.settings import Settings
 from sayso.imports import router as imports
+from sayso.live import router as live
+from sayso.live.hub import HintHub
+from sayso.premium import router as premium
 from sayso.sharing import router as sharing
 from sayso.sync import router as sync
 
 API_PREFIX = "/api/v1"
 
-PUBLIC_ROUTERS = [health.public_router, catalog.public_router]
+PUBLIC_ROUTERS = [
+    health.public_router,
+    auth.public_router,
+    live.public_router,
+    catalog.public_router,
+]
 PRIVATE_ROUTERS = [
+    auth.router,
+    accounts.router,
+    premium.router,
     catalog.router,
     sync.router,
     artwork.router,
@@ -85,8 +98,11 @@ def build_routes() -> FastAPI:
 
 @asynccontextmanager
 async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    app.state.runtime.close()
+    runtime: Runtime = app.state.runtime
+    app.state.hint_hub = HintHub(runtime.settings)
+    async with app.state.hint_hub.listen():
+        yield
+    runtime.close()
 
 
 def _get_operation_id(route: APIRoute) -> str:

@@ -9,7 +9,9 @@ from sqlalchemy.exc import OperationalError
 from sayso.app import build_routes
 from sayso.catalog.cli import cli as catalog_cli
 from sayso.core.migration import migrate_database
+from sayso.core.processes import run_api_server, run_celery_worker
 from sayso.core.settings import ConfigurationError, load_settings
+from sayso.premium.cli import cli as premium_cli
 
 cli = typer.Typer(
     help="Run and maintain a Sayso server.",
@@ -18,6 +20,22 @@ cli = typer.Typer(
     pretty_exceptions_enable=False,
 )
 cli.add_typer(catalog_cli, name="catalog")
+cli.add_typer(premium_cli, name="premium")
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Serve the API with WORKERS processes."""
+    load_settings().require_secret_key()
+    run_api_server("sayso.main:app", host=host, port=port, process_count=workers)
+
+
+@cli.command("worker")
+def run_worker(concurrency: int = 2) -> None:
+    """Run background jobs, the periodic ones included."""
+    from sayso.worker import celery
+
+    run_celery_worker(celery, pool="prefork", concurrency=concurrency)
 
 
 @cli.command("migrate")

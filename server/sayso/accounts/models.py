@@ -40,4 +40,6 @@ class DeletedAccount(Base):
     __tablename__ = "deleted_accounts"
 
     user_id_digest: Mapped[bytes] = mapped_column(primary_key=True)
+    # Kept only until Apple confirms its revocation.
+    apple_refresh_token: Mapped[str | None]
     deleted_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,18 +1,18 @@
 """Fixed-window rate limits. The counters are in PostgreSQL, so they hold while Redis is down."""
 
-import hmac
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from ipaddress import ip_address, ip_network
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sayso.core.clock import get_current_time
 from sayso.core.database import Base
+from sayso.core.digests import compute_keyed_digest
 from sayso.core.errors import RateLimitedError
 from sayso.core.runtime import Runtime
 
@@ -41,12 +41,11 @@ def enforce_rate_limit(runtime: Runtime, limit: RateLimit, key: object) -> None:
     before opening the request's transaction.
     """
     now = get_current_time()
-    secret = runtime.settings.require_secret_key().encode()
     is_expired = RateLimitCounter.expires_at <= now
     statement = (
         insert(RateLimitCounter)
         .values(
-            key_digest=hmac.digest(secret, f"{limit.name}:{key}".encode(), "sha256"),
+            key_digest=_hash_key(runtime, limit, key),
             hit_count=1,
             expires_at=now + limit.window,
         )
@@ -65,6 +64,20 @@ def enforce_rate_limit(runtime: Runtime, limit: RateLimit, key: object) -> None:
         hit_count, expires_at = session.execute(statement).one()
     if hit_count > limit.max_hits:
         raise RateLimitedError(retry_at=expires_at)
+
+
+def refund_rate_limit(runtime: Runtime, limit: RateLimit, key: object) -> None:
+    """Take back one hit, for a request that failed through no fault of the client."""
+    with runtime.transaction() as session:
+        session.execute(
+            update(RateLimitCounter)
+            .where(RateLimitCounter.key_digest == _hash_key(runtime, limit, key))
+            .values(hit_count=RateLimitCounter.hit_count - 1)
+        )
+
+
+def _hash_key(runtime: Runtime, limit: RateLimit, key: object) -> bytes:
+    return compute_keyed_digest(runtime.settings, f"rate-limit:{limit.name}:{key}")
 
 
 async def get_client_key(request: Request) -> str:

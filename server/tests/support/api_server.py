@@ -1,22 +1,13 @@
 """Serves an app over real HTTP from a thread of the test process."""
 
 import socket
-import time
 from contextlib import contextmanager
 from threading import Thread
 
 import uvicorn
 
+from dev.processes import wait_until
 from sayso.app import API_PREFIX
-
-
-def wait_until(predicate, timeout_seconds=60):
-    """Poll `predicate` and return its first truthy result."""
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := predicate()):
-        assert time.monotonic() < deadline, f"condition not met within {timeout_seconds} s"
-        time.sleep(0.02)
-    return result
 
 
 @contextmanager

@@ -11,6 +11,7 @@ def upgrade() -> None:
     op.create_table(
         "deleted_accounts",
         sa.Column("user_id_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("apple_refresh_token", sa.Text(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("user_id_digest", name=op.f("pk_deleted_accounts")),
     )
