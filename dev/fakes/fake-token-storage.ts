@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { TokenStorage } from '@/services/token-storage';
 
-export const TOKEN_KEY = 'sessionToken';
+const TOKEN_KEY = 'sessionToken';
 
 /** Keeps the token unencrypted in `storage`. */
 export function createFakeTokenStorage(

@@ -1,4 +1,6 @@
 /** Each account has its own query client, so no key needs the user id. */
 export const queryKeys = {
   account: () => ['account'] as const,
+  appleSignIn: () => ['appleSignIn'] as const,
+  catalogSources: () => ['catalogSources'] as const,
 };

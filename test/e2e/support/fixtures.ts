@@ -1,7 +1,8 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import type { Session } from '@/api/auth';
+import { USER_KEY } from '@/sync/session-store';
 import type { BrowserServices } from '@dev/browser/browser-services';
-import { TOKEN_KEY } from '@dev/fakes/fake-token-storage';
 
 import { getAppUrl, getNextApiUrl } from './addresses';
 import { TestUser, type UserOptions } from './test-user';
@@ -9,7 +10,7 @@ import { TestUser, type UserOptions } from './test-user';
 interface OpenOptions {
   /** A deep link's path, such as /invite/ABCD2345. */
   path?: string;
-  /** Runs in the page before each render of the app, so it cannot use the test's variables. */
+  /** Runs in the page at each launch of the app, so it cannot use the test's variables. */
   configureServices?: (services: BrowserServices) => void;
 }
 
@@ -19,6 +20,21 @@ interface Fixtures {
   createUser: (options?: UserOptions) => Promise<TestUser>;
   /** Opens the app on a new device: signed in as `user`, or at Sign-in without one. */
   openApp: (user?: TestUser, options?: OpenOptions) => Promise<Page>;
+}
+
+interface Device {
+  apiUrl: string;
+  userKey: string;
+  session?: Session;
+}
+
+/** Runs in the page. The session is stored at the first launch only, so a sign-out persists. */
+function configureDevice(services: BrowserServices, { apiUrl, userKey, session }: Device): void {
+  services.apiUrl = apiUrl;
+  if (!session || localStorage.getItem('hasLaunched')) return;
+  localStorage.setItem('hasLaunched', 'true');
+  void services.tokenStorage.setToken(session.token);
+  void services.keyValueStorage.setItem(userKey, JSON.stringify(session.user));
 }
 
 export const test = base.extend<Fixtures>({
@@ -31,22 +47,19 @@ export const test = base.extend<Fixtures>({
     const uncaughtErrors: Error[] = [];
 
     await provide(async (user, { path = '/', configureServices = () => {} } = {}) => {
-      const origin = getAppUrl();
-      // Each device has a session of its own, so signing out leaves `user.api` usable.
-      const session = user && (await TestUser.signIn({ email: user.email }));
-      const localStorage = session ? [{ name: TOKEN_KEY, value: session.token }] : [];
-      const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
-      });
+      const context = await browser.newContext();
       contexts.push(context);
+      // Each device has a session of its own, so signing out leaves `user.api` usable.
+      const session = user && (await TestUser.signIn({ email: user.email })).session;
+      const device: Device = { apiUrl: getNextApiUrl(), userKey: USER_KEY, session };
       await context.addInitScript(`window.configureServices = (services) => {
-        services.apiUrl = ${JSON.stringify(getNextApiUrl())};
+        (${configureDevice})(services, ${JSON.stringify(device)});
         (${configureServices})(services);
       }`);
 
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
-      await page.goto(origin + path);
+      await page.goto(getAppUrl() + path);
       await expect(page.getByRole('heading').first()).toBeVisible();
       return page;
     });

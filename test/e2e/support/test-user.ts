@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { create as createClient, type AxiosInstance } from 'axios';
 
+import type { Session } from '@/api/auth';
 import { getDefaultFolderId, getSeasonId } from '@/domain/derived-ids';
 import type { Category, Entity, Item, RecordFields } from '@/domain/records';
 import { SANDBOX_RECEIPT } from '@dev/fakes/fake-billing';
@@ -26,7 +27,7 @@ export class TestUser {
   private constructor(
     readonly id: string,
     readonly email: string,
-    readonly token: string,
+    readonly session: Session,
     /** Paths are relative to /api/v1. A status outside 2xx throws. */
     readonly api: AxiosInstance,
   ) {}
@@ -38,7 +39,7 @@ export class TestUser {
     api.defaults.headers.Authorization = `Bearer ${token}`;
     if (displayName) await api.patch('/account', { displayName });
     if (isPremium) await api.post('/subscription', { receipt: SANDBOX_RECEIPT });
-    return new TestUser(user.id, email, token, api);
+    return new TestUser(user.id, email, { token, user }, api);
   }
 
   /** Creates a record, or edits the one with `id`, and returns its id. */

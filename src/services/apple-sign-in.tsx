@@ -1,5 +1,6 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import type { ComponentType } from 'react';
 
 export interface AppleCredential {
   identityToken: string;
@@ -8,7 +9,15 @@ export interface AppleCredential {
   nonce: string;
 }
 
+export interface AppleButtonProps {
+  color: 'black' | 'white';
+  height: number;
+  onPress: () => void;
+}
+
 export interface AppleSignIn {
+  /** The system's button, with the logo and wording that App Store review requires. */
+  Button: ComponentType<AppleButtonProps>;
   isAvailable(): Promise<boolean>;
   /** Resolves to null when the user cancels. */
   signIn(): Promise<AppleCredential | null>;
@@ -17,7 +26,21 @@ export interface AppleSignIn {
 const isCancellation = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
 
+function AppleButton({ color, height, onPress }: AppleButtonProps) {
+  const { BLACK, WHITE } = AppleAuthentication.AppleAuthenticationButtonStyle;
+  return (
+    <AppleAuthentication.AppleAuthenticationButton
+      buttonType={AppleAuthentication.AppleAuthenticationButtonType.SIGN_IN}
+      buttonStyle={color === 'black' ? BLACK : WHITE}
+      cornerRadius={height / 2}
+      style={{ height }}
+      onPress={onPress}
+    />
+  );
+}
+
 export const appleSignIn: AppleSignIn = {
+  Button: AppleButton,
   isAvailable: AppleAuthentication.isAvailableAsync,
 
   async signIn() {
