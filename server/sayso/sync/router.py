@@ -1,3 +1,30 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["sync"])
+from fastapi import APIRouter, Query
+
+from sayso.auth.dependencies import CurrentUser
+from sayso.core.runtime import CurrentRuntime
+from sayso.library.writer import open_library
+from sayso.sync.pull import read_page
+from sayso.sync.push import apply_changes
+from sayso.sync.schemas import PullResponse, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+Cursor = Annotated[
+    str, Query(pattern=r"^[0-9]{1,18}$", description="The `cursor` of the previous pull.")
+]
+
+
+@router.post("/push")
+def push_changes(body: PushRequest, user: CurrentUser, runtime: CurrentRuntime) -> PushResponse:
+    """Apply changes in order. Repeating a push has no further effect."""
+    with runtime.transaction() as session, open_library(session, user.id) as library:
+        return PushResponse(results=apply_changes(library, body.changes))
+
+
+@router.get("/pull")
+def pull_changes(user: CurrentUser, runtime: CurrentRuntime, since: Cursor = "0") -> PullResponse:
+    """Return one page of the records written and deleted after `since`."""
+    with runtime.transaction() as session:
+        return read_page(session, user.id, int(since), user.library_version)
