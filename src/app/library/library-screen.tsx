@@ -1,5 +1,86 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CategoryTabs } from '@/components/common/category-tabs';
+import { Fab, FAB_CLEARANCE } from '@/components/common/fab';
 import { Screen } from '@/components/common/screen';
+import { SkeletonList } from '@/components/common/skeleton-list';
+import { EmptyLibrary } from '@/components/library/empty-library';
+import { ItemList } from '@/components/library/item-list';
+import { LibraryHeader } from '@/components/library/library-header';
+import { LibrarySummary } from '@/components/library/library-summary';
+import { LibraryToolbar } from '@/components/library/library-toolbar';
+import { LockedPlacesNotice } from '@/components/library/locked-places-notice';
+import { NoMatches } from '@/components/library/no-matches';
+import { SelectionBar } from '@/components/library/selection-bar';
+import { SelectionHeader } from '@/components/library/selection-header';
+import { SyncBanner } from '@/components/sync/sync-banner';
+import { useIsPremium } from '@/contexts/session-context';
+import { useItemIds } from '@/hooks/use-item-ids';
+import { useLibrary } from '@/hooks/use-library';
+import { useLibraryFilter } from '@/hooks/use-library-filter';
+import { usePreference } from '@/hooks/use-preference';
+import { useSelection } from '@/hooks/use-selection';
+import { useIsFirstSyncPending } from '@/hooks/use-sync-status';
 
 export function LibraryScreen() {
-  return <Screen />;
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const isFirstSyncPending = useIsFirstSyncPending();
+  const hasItems = useLibrary((library) => library.items.size > 0);
+  const [view] = usePreference('libraryView');
+  const [sortOrder] = usePreference('librarySort');
+  const { filter, updateFilter, selectCategory, clearFilter } = useLibraryFilter();
+  const listedFilter = useDeferredValue(filter);
+  const itemIds = useItemIds(listedFilter, sortOrder);
+  const selection = useSelection();
+  // An action never reaches a selected item that the filter has since hidden.
+  const selectedIds = selection.selectedIds && itemIds.filter((itemId) => selection.selectedIds?.has(itemId));
+
+  const listRef = useRef<FlashListRef<string>>(null);
+  const [firstItemId] = itemIds;
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listedFilter, sortOrder, firstItemId]);
+
+  function openQuickAdd(text?: string): void {
+    navigation.navigate('QuickAdd', { text, category: filter.category ?? undefined, folderId: filter.folderId ?? undefined });
+    // The text and status filters would hide the new item on return.
+    updateFilter({ text: '', status: filter.status === 'done' ? null : filter.status });
+  }
+
+  function renderEmptyState() {
+    if (hasItems) return <NoMatches filter={listedFilter} onClear={clearFilter} onAdd={() => openQuickAdd(filter.text.trim())} />;
+    return isFirstSyncPending ? <View className="pt-2"><SkeletonList /></View> : <EmptyLibrary onAdd={() => openQuickAdd()} />;
+  }
+
+  return (
+    <Screen>
+      {selectedIds ? (
+        <SelectionHeader selection={selection} selectedCount={selectedIds.length} listedIds={itemIds} />
+      ) : (
+        <LibraryHeader listedIds={itemIds} hasItems={hasItems} onStartSelection={() => selection.selectIds([])} />
+      )}
+      <SyncBanner />
+      <CategoryTabs value={filter.category} onChange={selectCategory} isPremium={isPremium} />
+      {hasItems && <LibraryToolbar filter={filter} onChange={updateFilter} />}
+      {itemIds.length > 0 && <LibrarySummary itemIds={itemIds} />}
+      <ItemList
+        ref={listRef}
+        itemIds={itemIds}
+        view={view}
+        selection={selection}
+        bottomPadding={FAB_CLEARANCE}
+        ListHeaderComponent={filter.category === 'place' && !isPremium ? <View className="pb-2"><LockedPlacesNotice /></View> : null}
+        ListEmptyComponent={renderEmptyState()}
+      />
+      {selectedIds && <SelectionBar itemIds={selectedIds} onApplied={selection.endSelection} />}
+      {!selectedIds && hasItems && <Fab label={t('add')} onPress={() => openQuickAdd()} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,19 @@
+import { NavigationContainer } from '@react-navigation/native';
+
+import { linking } from '@/app/navigation/linking';
+import { StackNavigator } from '@/app/navigation/stack-navigator';
+import { useNavigationTheme } from '@/app/navigation/use-navigation-theme';
+import { SheetProvider } from '@/components/common/sheet-provider';
+import { PaywallProvider } from '@/contexts/paywall-context';
+
+export function SignedInApp() {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} linking={linking}>
+      <PaywallProvider>
+        <SheetProvider>
+          <StackNavigator />
+        </SheetProvider>
+      </PaywallProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/empty-state';
+import { CoverFan } from '@/components/cover/cover-fan';
+import { Button } from '@/components/ui/button';
+
+const COVERS = [
+  { category: 'music', paletteIndex: 2 },
+  { category: 'movie', paletteIndex: 0 },
+  { category: 'book', paletteIndex: 3 },
+] as const;
+
+export function EmptyLibrary({ onAdd }: { onAdd: () => void }) {
+  const { t } = useTranslation(['library', 'common']);
+  const navigation = useNavigation();
+  return (
+    <EmptyState illustration={<CoverFan covers={COVERS} />} title={t('empty.title')} message={t('empty.message')}>
+      <Button className="grow basis-28" size="large" icon={Plus} label={t('common:actions.add')} onPress={onAdd} />
+      <Button className="grow basis-28" size="large" variant="outline" icon={Download} label={t('empty.import')} onPress={() => navigation.navigate('Import')} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { BulkRecommenderSheet } from '@/components/library/bulk-recommender-sheet';
+import { FolderPickerSheet } from '@/components/library/folder-picker-sheet';
+import { useIsPremium } from '@/contexts/session-context';
+import { useSheets } from '@/contexts/sheet-context';
+import { addRecommenderToItems, moveItems, setItemsDone } from '@/domain/bulk-edits';
+import type { RecordEdit } from '@/domain/edits';
+import { isItemLocked } from '@/domain/entitlements';
+import { deleteItems } from '@/domain/items';
+import { findOrCreatePerson } from '@/domain/people';
+import type { Item } from '@/domain/records';
+import { useGetLibrary } from '@/hooks/use-library';
+import { useUndoableEdits } from '@/hooks/use-undoable-edits';
+import { createId } from '@/lib/create-id';
+
+/** The actions of multi-select. Locked items can be deleted, and the other actions skip them. */
+export function useBulkActions(items: readonly Item[], onApplied: () => void) {
+  const { t } = useTranslation('library');
+  const getLibrary = useGetLibrary();
+  const applyUndoableEdits = useUndoableEdits();
+  const { showSheet } = useSheets();
+  const isPremium = useIsPremium();
+
+  const editableItems = items.filter((item) => !isItemLocked(item, isPremium));
+  const count = editableItems.length;
+  const areAllDone = count > 0 && editableItems.every((item) => item.status === 'done');
+
+  function commitEdits(edits: RecordEdit[], message: string): void {
+    applyUndoableEdits(edits, message);
+    onApplied();
+  }
+
+  function addRecommenderByName(name: string): void {
+    const { personId, edits } = findOrCreatePerson(getLibrary(), name, createId());
+    commitEdits([...edits, ...addRecommenderToItems(getLibrary(), editableItems, personId, createId)], t('selection.credited', { count, name }));
+  }
+
+  return {
+    canEdit: count > 0,
+    areAllDone,
+    toggleDone: () => commitEdits(setItemsDone(getLibrary(), editableItems, !areAllDone), t(areAllDone ? 'selection.reopened' : 'selection.finished', { count })),
+    chooseFolder: () =>
+      showSheet(
+        <FolderPickerSheet
+          items={editableItems}
+          onSelect={(folderId, folderName) => commitEdits(moveItems(getLibrary(), editableItems, folderId), t('selection.moved', { count, folderName }))}
+        />,
+      ),
+    chooseRecommender: () => showSheet(<BulkRecommenderSheet itemCount={count} onSubmit={addRecommenderByName} />),
+    deleteSelected: () => commitEdits(deleteItems(getLibrary(), items.map((item) => item.id)), t('selection.deleted', { count: items.length })),
+  };
+}
