@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionSwitch } from '@/app/session-switch';
+import { ErrorBoundary } from '@/components/common/error-boundary';
 import { ToastProvider } from '@/components/common/toast-provider';
 import { ServicesProvider } from '@/contexts/services-context';
 import { SessionProvider } from '@/contexts/session-context';
@@ -25,11 +26,13 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <ServicesProvider services={services}>
             <ThemeProvider>
-              <SessionProvider>
-                <ToastProvider>
-                  <SessionSwitch />
-                </ToastProvider>
-              </SessionProvider>
+              <ErrorBoundary crashReporter={services.crashReporter}>
+                <SessionProvider>
+                  <ToastProvider>
+                    <SessionSwitch />
+                  </ToastProvider>
+                </SessionProvider>
+              </ErrorBoundary>
             </ThemeProvider>
           </ServicesProvider>
         </KeyboardProvider>

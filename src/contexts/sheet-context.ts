@@ -12,6 +12,8 @@ interface Sheets {
 
 interface CurrentSheet {
   closeSheet: () => void;
+  /** True from the moment the sheet starts to close, in any way. */
+  isClosing: boolean;
 }
 
 export const SheetsContext = createContext<Sheets | null>(null);

@@ -5,16 +5,26 @@ import type { Folder } from './records';
 /** The default folders in category order, then the user's own in the order that they chose. */
 export function sortFolders(folders: Library['folders']): Folder[] {
   return [...folders.values()].sort(
-    (first, second) => Number(second.isDefault) - Number(first.isDefault) || first.sortIndex - second.sortIndex || (first.id < second.id ? -1 : 1),
+    (first, second) =>
+      Number(second.isDefault) - Number(first.isDefault) ||
+      first.sortIndex - second.sortIndex ||
+      (first.id < second.id ? -1 : 1),
   );
 }
 
-export function isFolderNameTaken(library: Library, name: string, exceptFolderId?: string): boolean {
-  return [...library.folders.values()].some((folder) => folder.id !== exceptFolderId && folder.name.toLowerCase() === name.toLowerCase());
+export function isFolderNameTaken(
+  library: Library,
+  name: string,
+  exceptFolderId?: string,
+): boolean {
+  return [...library.folders.values()].some(
+    (folder) => folder.id !== exceptFolderId && folder.name.toLowerCase() === name.toLowerCase(),
+  );
 }
 
 /** The new folder goes last. */
 export function createFolder(library: Library, id: string, name: string): RecordEdit {
-  const sortIndex = Math.max(0, ...[...library.folders.values()].map((folder) => folder.sortIndex)) + 1;
+  const sortIndex =
+    Math.max(0, ...[...library.folders.values()].map((folder) => folder.sortIndex)) + 1;
   return createRecord('folder', id, { name, isDefault: false, category: null, sortIndex });
 }

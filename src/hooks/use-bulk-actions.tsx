@@ -33,21 +33,41 @@ export function useBulkActions(items: readonly Item[], onApplied: () => void) {
 
   function addRecommenderByName(name: string): void {
     const { personId, edits } = findOrCreatePerson(getLibrary(), name, createId());
-    commitEdits([...edits, ...addRecommenderToItems(getLibrary(), editableItems, personId, createId)], t('selection.credited', { count, name }));
+    commitEdits(
+      [...edits, ...addRecommenderToItems(getLibrary(), editableItems, personId, createId)],
+      t('selection.credited', { count, name }),
+    );
   }
 
   return {
     canEdit: count > 0,
     areAllDone,
-    toggleDone: () => commitEdits(setItemsDone(getLibrary(), editableItems, !areAllDone), t(areAllDone ? 'selection.reopened' : 'selection.finished', { count })),
+    toggleDone: () =>
+      commitEdits(
+        setItemsDone(getLibrary(), editableItems, !areAllDone),
+        t(areAllDone ? 'selection.reopened' : 'selection.finished', { count }),
+      ),
     chooseFolder: () =>
       showSheet(
         <FolderPickerSheet
           items={editableItems}
-          onSelect={(folderId, folderName) => commitEdits(moveItems(getLibrary(), editableItems, folderId), t('selection.moved', { count, folderName }))}
+          onSelect={(folderId, folderName) =>
+            commitEdits(
+              moveItems(getLibrary(), editableItems, folderId),
+              t('selection.moved', { count, folderName }),
+            )
+          }
         />,
       ),
-    chooseRecommender: () => showSheet(<BulkRecommenderSheet itemCount={count} onSubmit={addRecommenderByName} />),
-    deleteSelected: () => commitEdits(deleteItems(getLibrary(), items.map((item) => item.id)), t('selection.deleted', { count: items.length })),
+    chooseRecommender: () =>
+      showSheet(<BulkRecommenderSheet itemCount={count} onSubmit={addRecommenderByName} />),
+    deleteSelected: () =>
+      commitEdits(
+        deleteItems(
+          getLibrary(),
+          items.map((item) => item.id),
+        ),
+        t('selection.deleted', { count: items.length }),
+      ),
   };
 }

@@ -26,7 +26,14 @@ export function useCreateFolder(): (onCreated?: (folderId: string, name: string)
 
     requirePremium(() =>
       showSheet(
-        <NameSheet title={t('newFolder.title')} label={t('newFolder.label')} placeholder={t('newFolder.placeholder')} maxLength={LIMITS.folderName} submitLabel={t('newFolder.submit')} onSubmit={submitName} />,
+        <NameSheet
+          title={t('newFolder.title')}
+          label={t('newFolder.label')}
+          placeholder={t('newFolder.placeholder')}
+          maxLength={LIMITS.folderName}
+          submitLabel={t('newFolder.submit')}
+          onSubmit={submitName}
+        />,
       ),
     );
   };

@@ -23,16 +23,34 @@ export function useItemCard({ item, isSelected, onToggleSelected }: ItemCardProp
   const names = [...new Set(recommenders.flatMap(({ person }) => person?.name ?? []))];
   const [firstName] = names;
   const featured = recommenders.find(({ person }) => person) ?? recommenders[0];
-  const summary = joinMetadata([t(`common:category.${item.category}`), item.category === 'place' ? item.address : item.year]);
+  const summary = joinMetadata([
+    t(`common:category.${item.category}`),
+    item.category === 'place' ? item.address : item.year,
+  ]);
   const rating = item.rating === null ? null : formatRating(item.rating);
   const doneSeasonCount = seasons.filter((season) => season.done).length;
-  const seasonProgress = doneSeasonCount > 0 && item.status === 'todo' ? t('card.seasonProgress', { done: doneSeasonCount, count: seasons.length }) : null;
+  const seasonProgress =
+    doneSeasonCount > 0 && item.status === 'todo'
+      ? t('card.seasonProgress', { done: doneSeasonCount, count: seasons.length })
+      : null;
 
   const toggleSelected = onToggleSelected && (() => onToggleSelected(item.id));
-  const label = [item.title, summary, rating && t('card.rating', { rating }), seasonProgress, firstName && t('card.from', { names: names.join(', ') })].filter(Boolean).join(', ');
+  const label = [
+    item.title,
+    summary,
+    rating && t('card.rating', { rating }),
+    seasonProgress,
+    firstName && t('card.from', { names: names.join(', ') }),
+  ]
+    .filter(Boolean)
+    .join(', ');
   const pressableProps: PressableProps =
     isSelected === undefined
-      ? { role: 'button', onPress: () => navigation.navigate('ItemDetail', { itemId: item.id }), onLongPress: toggleSelected }
+      ? {
+          role: 'button',
+          onPress: () => navigation.navigate('ItemDetail', { itemId: item.id }),
+          onLongPress: toggleSelected,
+        }
       : { role: 'checkbox', 'aria-checked': isSelected, onPress: toggleSelected };
 
   return {
@@ -40,7 +58,10 @@ export function useItemCard({ item, isSelected, onToggleSelected }: ItemCardProp
     rating,
     seasonProgress,
     firstName,
-    recommenderLabel: names.length > 1 ? t('card.nameAndOthers', { name: firstName, count: names.length - 1 }) : firstName,
+    recommenderLabel:
+      names.length > 1
+        ? t('card.nameAndOthers', { name: firstName, count: names.length - 1 })
+        : firstName,
     reason: featured?.reason,
     pressableProps: { label, ...pressableProps },
   };

@@ -10,8 +10,9 @@ function createIdsSelector(filter: LibraryFilter, sortOrder: SortOrder) {
   return (library: Library): string[] => {
     if (library !== lastLibrary) {
       const nextIds = queryItems(library, filter, sortOrder).map((item) => item.id);
-      const isUnchanged = nextIds.length === itemIds.length && nextIds.every((id, index) => id === itemIds[index]);
- if (!isUnchanged) itemIds = nextIds;
+      const isUnchanged =
+        nextIds.length === itemIds.length && nextIds.every((id, index) => id === itemIds[index]);
+      if (!isUnchanged) itemIds = nextIds;
       lastLibrary = library;
     }
     return itemIds;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { usePaywall } from '@/contexts/paywall-context';
 import { useIsPremium } from '@/contexts/session-context';
@@ -15,19 +15,23 @@ export function useLibraryFilter() {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const folder = useLibrary((library) => library.folders.get(filter.folderId ?? ''));
 
+  const clearFilter = useCallback(() => setFilter(EMPTY_FILTER), []);
+
   function updateFilter(changes: Partial<LibraryFilter>): void {
     setFilter((current) => ({ ...current, ...changes }));
   }
 
   function selectCategory(category: Category | null): void {
     // A default folder holds one category, so under another tab it would list nothing.
-    const applyCategory = () => updateFilter({ category, folderId: folder?.isDefault ? null : filter.folderId });
-    if (category === 'place' && getPlacesAccess(getLibrary(), isPremium) === 'paywall') openPaywall(applyCategory);
+    const applyCategory = () =>
+      updateFilter({ category, folderId: folder?.isDefault ? null : filter.folderId });
+    if (category === 'place' && getPlacesAccess(getLibrary(), isPremium) === 'paywall')
+      openPaywall(applyCategory);
     else applyCategory();
   }
 
   const isFolderDeleted = filter.folderId !== null && !folder;
   if (isFolderDeleted) updateFilter({ folderId: null });
 
-  return { filter, updateFilter, selectCategory, clearFilter: () => setFilter(EMPTY_FILTER) };
+  return { filter, updateFilter, selectCategory, clearFilter };
 }

@@ -10,5 +10,8 @@ import { useIsPremium } from '@/contexts/session-context';
 export function usePremiumGate(): (action: () => void) => void {
   const isPremium = useIsPremium();
   const { openPaywall } = usePaywall();
-  return useCallback((action) => (isPremium ? action() : openPaywall(action)), [isPremium, openPaywall]);
+  return useCallback(
+    (action) => (isPremium ? action() : openPaywall(action)),
+    [isPremium, openPaywall],
+  );
 }

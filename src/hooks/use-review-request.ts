@@ -14,7 +14,11 @@ export function useReviewRequest(): () => void {
     const version = Constants.expoConfig?.version ?? '';
     const checkOffCount = preferences.getState().checkOffCount + 1;
     preferences.setState({ checkOffCount });
-    if (checkOffCount < MIN_CHECK_OFF_COUNT || preferences.getState().reviewRequestedVersion === version) return;
+    if (
+      checkOffCount < MIN_CHECK_OFF_COUNT ||
+      preferences.getState().reviewRequestedVersion === version
+    )
+      return;
 
     preferences.setState({ checkOffCount: 0, reviewRequestedVersion: version });
     storeReview.requestReview().catch((error) => crashReporter.reportError(error));

@@ -13,7 +13,10 @@ export function useUndoableEdits(): (edits: readonly RecordEdit[], message: stri
   return useCallback(
     (edits, message) => {
       const undoEdits = applyEdits(edits);
-      showToast({ message, action: { label: t('actions.undo'), onPress: () => applyEdits(undoEdits) } });
+      showToast({
+        message,
+        action: { label: t('actions.undo'), onPress: () => applyEdits(undoEdits) },
+      });
     },
     [applyEdits, showToast, t],
   );

@@ -5,4 +5,8 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
 import type { Verdict } from '@/domain/records';
 
-export const VERDICT_ICONS: Record<Verdict, LucideIcon> = { loved: Heart, liked: ThumbsUp, notForMe: Meh };
+export const VERDICT_ICONS: Record<Verdict, LucideIcon> = {
+  loved: Heart,
+  liked: ThumbsUp,
+  notForMe: Meh,
+};

@@ -3,7 +3,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { Category } from '@/domain/records';
 
 export type TabParams = {
-  Library: undefined;
+  Library: { revealItemId?: string } | undefined;
   Inbox: undefined;
   People: { segment?: 'recommenders' | 'connections'; code?: string } | undefined;
   Lists: undefined;

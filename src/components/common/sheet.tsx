@@ -30,7 +30,10 @@ export function Sheet({ children, isClosing, onCloseStart, onCloseEnd }: SheetPr
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-  const currentSheet = useMemo(() => ({ closeSheet: onCloseStart }), [onCloseStart]);
+  const currentSheet = useMemo(
+    () => ({ closeSheet: onCloseStart, isClosing }),
+    [onCloseStart, isClosing],
+  );
 
   useBackButton(onCloseStart, !isClosing);
 

@@ -17,9 +17,26 @@ export function EmptyLibrary({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   return (
-    <EmptyState illustration={<CoverFan covers={COVERS} />} title={t('empty.title')} message={t('empty.message')}>
-      <Button className="grow basis-28" size="large" icon={Plus} label={t('common:actions.add')} onPress={onAdd} />
-      <Button className="grow basis-28" size="large" variant="outline" icon={Download} label={t('empty.import')} onPress={() => navigation.navigate('Import')} />
+    <EmptyState
+      illustration={<CoverFan covers={COVERS} />}
+      title={t('empty.title')}
+      message={t('empty.message')}
+    >
+      <Button
+        className="grow basis-28"
+        size="large"
+        icon={Plus}
+        label={t('common:actions.add')}
+        onPress={onAdd}
+      />
+      <Button
+        className="grow basis-28"
+        size="large"
+        variant="outline"
+        icon={Download}
+        label={t('empty.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
     </EmptyState>
   );
 }

@@ -26,7 +26,8 @@ export function FilterSheet({ initialFilter, onChange }: FilterSheetProps) {
   const { closeSheet } = useCurrentSheet();
   const [filter, setFilter] = useState(initialFilter);
   const folders = sortFolders(useLibrary((library) => library.folders)).filter(
-    ({ id, category }) => !filter.category || !category || category === filter.category || id === filter.folderId,
+    ({ id, category }) =>
+      !filter.category || !category || category === filter.category || id === filter.folderId,
   );
 
   function updateFilter(changes: Partial<LibraryFilter>): void {
@@ -47,9 +48,21 @@ export function FilterSheet({ initialFilter, onChange }: FilterSheetProps) {
         {t('filter.folder')}
       </Text>
       <View role="radiogroup" className="-mt-1 flex-row flex-wrap gap-x-2">
-        <Chip role="radio" label={t('filter.anyFolder')} isSelected={filter.folderId === null} onPress={() => updateFilter({ folderId: null })} />
+        <Chip
+          role="radio"
+          label={t('filter.anyFolder')}
+          isSelected={filter.folderId === null}
+          onPress={() => updateFilter({ folderId: null })}
+        />
         {folders.map((folder) => (
-          <Chip key={folder.id} role="radio" icon={getFolderIcon(folder)} label={getFolderName(folder)} isSelected={filter.folderId === folder.id} onPress={() => updateFilter({ folderId: folder.id })} />
+          <Chip
+            key={folder.id}
+            role="radio"
+            icon={getFolderIcon(folder)}
+            label={getFolderName(folder)}
+            isSelected={filter.folderId === folder.id}
+            onPress={() => updateFilter({ folderId: folder.id })}
+          />
         ))}
       </View>
       <Button size="large" label={t('filter.showResults')} onPress={closeSheet} />

@@ -11,6 +11,7 @@ import { sortFolders } from '@/domain/folders';
 import type { Item } from '@/domain/records';
 import { useCreateFolder } from '@/hooks/use-create-folder';
 import { useLibrary } from '@/hooks/use-library';
+import { usePreference } from '@/hooks/use-preference';
 import { CATEGORY_ICONS } from '@/lib/category-icons';
 import { getFolderIcon } from '@/lib/folder-display';
 
@@ -25,6 +26,7 @@ export function FolderPickerSheet({ items, onSelect }: FolderPickerSheetProps) {
   const { closeSheet } = useCurrentSheet();
   const isPremium = useIsPremium();
   const createFolder = useCreateFolder();
+  const [lastFolderIds, setLastFolderIds] = usePreference('lastFolderIds');
   const folders = useLibrary((library) => library.folders);
 
   const [category, otherCategory] = new Set(items.map((item) => item.category));
@@ -35,7 +37,15 @@ export function FolderPickerSheet({ items, onSelect }: FolderPickerSheetProps) {
   const customOptions = sortFolders(folders)
     .filter((folder) => !folder.isDefault && !isFolderLocked(folder, isPremium))
     .map((folder) => ({ value: folder.id, label: folder.name, icon: getFolderIcon(folder) }));
-  const currentValues = new Set(items.map(({ folderId }) => (folders.get(folderId)?.isDefault === false ? folderId : null)));
+  const currentValues = new Set(
+    items.map(({ folderId }) => (folders.get(folderId)?.isDefault === false ? folderId : null)),
+  );
+
+  function selectFolder(folderId: string | null, folderName: string): void {
+    if (category && !otherCategory)
+      setLastFolderIds({ ...lastFolderIds, [category]: folderId ?? undefined });
+    onSelect(folderId, folderName);
+  }
 
   return (
     <OptionSheet
@@ -43,7 +53,9 @@ export function FolderPickerSheet({ items, onSelect }: FolderPickerSheetProps) {
       message={isPremium ? undefined : t('folderPicker.premiumHint')}
       options={[defaultOption, ...customOptions]}
       value={currentValues.size === 1 ? [...currentValues][0] : undefined}
-      onSelect={(folderId) => onSelect(folderId, folders.get(folderId ?? '')?.name ?? defaultOption.label)}
+      onSelect={(folderId) =>
+        selectFolder(folderId, folders.get(folderId ?? '')?.name ?? defaultOption.label)
+      }
     >
       <Button
         variant="outline"
@@ -51,7 +63,7 @@ export function FolderPickerSheet({ items, onSelect }: FolderPickerSheetProps) {
         label={t('newFolder.title')}
         onPress={() => {
           closeSheet();
-          createFolder(onSelect);
+          createFolder(selectFolder);
         }}
       />
     </OptionSheet>

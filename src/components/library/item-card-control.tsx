@@ -10,7 +10,11 @@ import { useCheckOff } from '@/hooks/use-check-off';
 import type { ItemCardProps } from '@/hooks/use-item-card';
 
 /** The control that overlays a card: its selection mark, its lock, or its checkbox. */
-export function ItemCardControl({ item, isSelected, className }: Pick<ItemCardProps, 'item' | 'isSelected'> & { className: string }) {
+export function ItemCardControl({
+  item,
+  isSelected,
+  className,
+}: Pick<ItemCardProps, 'item' | 'isSelected'> & { className: string }) {
   const { t } = useTranslation(['library', 'common']);
   const { checkItem } = useCheckOff();
   const isLocked = isItemLocked(item, useIsPremium());
@@ -18,7 +22,11 @@ export function ItemCardControl({ item, isSelected, className }: Pick<ItemCardPr
   if (isSelected !== undefined || isLocked) {
     return (
       <View className={`pointer-events-none h-11 w-11 items-center justify-center ${className}`}>
-        {isSelected === undefined ? <LockBadge /> : <CheckCircle key={item.id} color="primary" isChecked={isSelected} />}
+        {isSelected === undefined ? (
+          <LockBadge />
+        ) : (
+          <CheckCircle key={item.id} color="primary" isChecked={isSelected} />
+        )}
       </View>
     );
   }
@@ -27,7 +35,10 @@ export function ItemCardControl({ item, isSelected, className }: Pick<ItemCardPr
       {/* The key stops a recycled card from animating between two items' states. */}
       <Checkbox
         key={item.id}
-        label={t('card.checkbox', { action: t(`common:markDone.${item.category}`), title: item.title })}
+        label={t('card.checkbox', {
+          action: t(`common:markDone.${item.category}`),
+          title: item.title,
+        })}
         isChecked={item.status === 'done'}
         onChange={(isDone) => checkItem(item, isDone)}
       />

@@ -15,5 +15,9 @@ interface Props extends Omit<ItemCardProps, 'item'> {
 export const ItemCard = memo(function ItemCard({ itemId, tileWidth, ...props }: Props) {
   const item = useItem(itemId);
   if (!item) return null;
-  return tileWidth ? <ItemTile item={item} width={tileWidth} {...props} /> : <ItemRow item={item} {...props} />;
+  return tileWidth ? (
+    <ItemTile item={item} width={tileWidth} {...props} />
+  ) : (
+    <ItemRow item={item} {...props} />
+  );
 });

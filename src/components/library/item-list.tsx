@@ -11,7 +11,10 @@ import { GUTTER } from '@/lib/theme';
 const MIN_TILE_WIDTH = 170;
 const TILE_GAP = 12;
 
-interface ItemListProps extends Pick<FlashListProps<string>, 'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'> {
+interface ItemListProps extends Pick<
+  FlashListProps<string>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
+> {
   ref?: Ref<FlashListRef<string>>;
   itemIds: readonly string[];
   view?: 'list' | 'grid';
@@ -21,7 +24,13 @@ interface ItemListProps extends Pick<FlashListProps<string>, 'ListHeaderComponen
 }
 
 /** A virtualized list or grid of item cards, with gutters and pull to refresh. */
-export function ItemList({ itemIds, view = 'list', selection, bottomPadding, ...props }: ItemListProps) {
+export function ItemList({
+  itemIds,
+  view = 'list',
+  selection,
+  bottomPadding,
+  ...props
+}: ItemListProps) {
   const insets = useSafeAreaInsets();
   const gridWidth = useWindowDimensions().width - 2 * GUTTER + TILE_GAP;
   const isGrid = view === 'grid';
@@ -38,10 +47,18 @@ export function ItemList({ itemIds, view = 'list', selection, bottomPadding, ...
       keyboardDismissMode="on-drag"
       // The default keeps the first visible card in place, which would hide a new item above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: isGrid ? GUTTER - TILE_GAP / 2 : GUTTER, paddingBottom: bottomPadding ?? insets.bottom + GUTTER }}
+      contentContainerStyle={{
+        paddingHorizontal: isGrid ? GUTTER - TILE_GAP / 2 : GUTTER,
+        paddingBottom: bottomPadding ?? insets.bottom + GUTTER,
+      }}
       renderItem={({ item: itemId }) => (
         <View className={isGrid ? 'px-1.5 pb-3' : 'pb-2'}>
-          <ItemCard itemId={itemId} tileWidth={isGrid ? gridWidth / columnCount - TILE_GAP : undefined} isSelected={selection?.selectedIds?.has(itemId)} onToggleSelected={selection?.toggleId} />
+          <ItemCard
+            itemId={itemId}
+            tileWidth={isGrid ? gridWidth / columnCount - TILE_GAP : undefined}
+            isSelected={selection?.selectedIds?.has(itemId)}
+            onToggleSelected={selection?.toggleId}
+          />
         </View>
       )}
       {...refreshProps}

@@ -15,11 +15,18 @@ import { joinMetadata } from '@/lib/format';
 export function ItemRow(props: ItemCardProps) {
   const { item, isSelected } = props;
   const { t } = useTranslation();
-  const { summary, rating, seasonProgress, firstName, recommenderLabel, reason, pressableProps } = useItemCard(props);
+  const { summary, rating, seasonProgress, firstName, recommenderLabel, reason, pressableProps } =
+    useItemCard(props);
 
   return (
     <View className="justify-center">
-      <PressableCard {...pressableProps} className={cn('flex-row items-center gap-3 p-2 pr-12', isSelected && 'border-primary bg-primary-soft')}>
+      <PressableCard
+        {...pressableProps}
+        className={cn(
+          'flex-row items-center gap-3 p-2 pr-12',
+          isSelected && 'border-primary bg-primary-soft',
+        )}
+      >
         <Cover subject={item} width={52} />
         <View className="flex-1 gap-0.5">
           <Text variant="cardTitle" numberOfLines={2}>

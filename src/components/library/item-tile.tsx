@@ -17,7 +17,10 @@ export function ItemTile({ width, ...props }: ItemCardProps & { width: number })
 
   return (
     <View>
-      <PressableCard {...pressableProps} className={cn('gap-2 p-2', isSelected && 'border-primary bg-primary-soft')}>
+      <PressableCard
+        {...pressableProps}
+        className={cn('gap-2 p-2', isSelected && 'border-primary bg-primary-soft')}
+      >
         <Cover subject={item} width={width - HORIZONTAL_INSET} />
         <View className="pb-0.5 pl-0.5 pr-9">
           <Text variant="smallStrong" numberOfLines={1}>
@@ -31,7 +34,11 @@ export function ItemTile({ width, ...props }: ItemCardProps & { width: number })
           </View>
         </View>
       </PressableCard>
-      <ItemCardControl item={item} isSelected={isSelected} className="absolute bottom-2 right-0.5" />
+      <ItemCardControl
+        item={item}
+        isSelected={isSelected}
+        className="absolute bottom-2 right-0.5"
+      />
     </View>
   );
 }

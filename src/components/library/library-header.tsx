@@ -21,15 +21,25 @@ export function LibraryHeader({ listedIds, hasItems, onStartSelection }: Library
 
   function suggestItem(): void {
     const { items } = getLibrary();
-    const candidates = listedIds.flatMap((itemId) => items.get(itemId) ?? []).filter((item) => item.status === 'todo');
+    const candidates = listedIds
+      .flatMap((itemId) => items.get(itemId) ?? [])
+      .filter((item) => item.status === 'todo');
     showSheet(<SuggestionSheet candidates={candidates} />);
   }
 
   return (
     <ScreenHeader
       title={t('common:tabs.Library')}
-      left={hasItems && <IconButton icon={ListChecks} label={t('selection.start')} onPress={onStartSelection} />}
-      right={hasItems && <IconButton icon={Shuffle} label={t('suggestion.button')} onPress={suggestItem} />}
+      left={
+        hasItems && (
+          <IconButton icon={ListChecks} label={t('selection.start')} onPress={onStartSelection} />
+        )
+      }
+      right={
+        hasItems && (
+          <IconButton icon={Shuffle} label={t('suggestion.button')} onPress={suggestItem} />
+        )
+      }
     />
   );
 }

@@ -21,15 +21,28 @@ export function LibrarySummary({ itemIds }: { itemIds: readonly string[] }) {
 
   function chooseSortOrder(): void {
     const options = SORT_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }));
-    showSheet(<OptionSheet title={t('sort.title')} options={options} value={sortOrder} onSelect={setSortOrder} />);
+    showSheet(
+      <OptionSheet
+        title={t('sort.title')}
+        options={options}
+        value={sortOrder}
+        onSelect={setSortOrder}
+      />,
+    );
   }
 
   return (
     <View className="flex-row items-center justify-between gap-3 px-4">
       <Text variant="metadata" className="shrink">
-        <Text variant="metadataStrong">{formatNumber(itemIds.length - doneCount)}</Text> {t('summary', { doneCount })}
+        <Text variant="metadataStrong">{formatNumber(itemIds.length - doneCount)}</Text>{' '}
+        {t('summary', { doneCount })}
       </Text>
-      <Pressable role="button" aria-label={t('sort.button', { order: t(`sort.${sortOrder}`) })} onPress={chooseSortOrder} className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60">
+      <Pressable
+        role="button"
+        aria-label={t('sort.button', { order: t(`sort.${sortOrder}`) })}
+        onPress={chooseSortOrder}
+        className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
+      >
         <Icon icon={ArrowDownUp} size={14} color="muted-foreground" />
         <Text variant="metadataStrong" className="shrink text-muted-foreground">
           {t(`sort.${sortOrder}`)}

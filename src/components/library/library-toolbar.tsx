@@ -24,14 +24,25 @@ export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps) {
 
   return (
     <View className="flex-row items-center gap-2 px-4 pt-1.5">
-      <SearchField className="flex-1" label={t('search.label')} placeholder={t('search.placeholder')} value={filter.text} onChangeText={(text) => onChange({ text })} />
+      <SearchField
+        className="flex-1"
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        value={filter.text}
+        onChangeText={(text) => onChange({ text })}
+      />
       <IconButton
         variant={isFiltered ? 'active' : 'filled'}
         icon={SlidersHorizontal}
         label={t(isFiltered ? 'filter.buttonActive' : 'filter.button')}
         onPress={() => showSheet(<FilterSheet initialFilter={filter} onChange={onChange} />)}
       />
-      <IconButton variant="filled" icon={view === 'list' ? LayoutGrid : List} label={t(view === 'list' ? 'view.showGrid' : 'view.showList')} onPress={() => setView(view === 'list' ? 'grid' : 'list')} />
+      <IconButton
+        variant="filled"
+        icon={view === 'list' ? LayoutGrid : List}
+        label={t(view === 'list' ? 'view.showGrid' : 'view.showList')}
+        onPress={() => setView(view === 'list' ? 'grid' : 'list')}
+      />
     </View>
   );
 }

@@ -11,7 +11,12 @@ export function LockedPlacesNotice() {
   const { openPaywall } = usePaywall();
   return (
     <Card className="px-3 py-1">
-      <ListRow icon={Lock} title={t('lockedPlaces.title')} subtitle={t('lockedPlaces.message')} onPress={() => openPaywall()} />
+      <ListRow
+        icon={Lock}
+        title={t('lockedPlaces.title')}
+        subtitle={t('lockedPlaces.message')}
+        onPress={() => openPaywall()}
+      />
     </Card>
   );
 }

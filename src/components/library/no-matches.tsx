@@ -14,13 +14,21 @@ interface NoMatchesProps {
 }
 
 /** Shown when the library has items but `filter` lists none of them. */
-export function NoMatches({ filter: { category, folderId, status, text }, onClear, onAdd }: NoMatchesProps) {
+export function NoMatches({
+  filter: { category, folderId, status, text },
+  onClear,
+  onAdd,
+}: NoMatchesProps) {
   const { t } = useTranslation(['library', 'common']);
   const hasText = text.trim() !== '';
 
   if (category && !folderId && !status && !hasText) {
     return (
-      <EmptyState icon={CATEGORY_ICONS[category]} title={t(`emptyCategory.${category}`)} message={t('emptyCategory.message')}>
+      <EmptyState
+        icon={CATEGORY_ICONS[category]}
+        title={t(`emptyCategory.${category}`)}
+        message={t('emptyCategory.message')}
+      >
         <Button icon={Plus} label={t('common:actions.add')} onPress={onAdd} />
       </EmptyState>
     );

@@ -23,21 +23,57 @@ export function SelectionBar({ itemIds, onApplied }: SelectionBarProps) {
   const { t } = useTranslation(['library', 'common']);
   const allItems = useLibrary((library) => library.items);
   const items = itemIds.flatMap((itemId) => allItems.get(itemId) ?? []);
-  const { canEdit, areAllDone, toggleDone, chooseFolder, chooseRecommender, deleteSelected } = useBulkActions(items, onApplied);
+  const { canEdit, areAllDone, toggleDone, chooseFolder, chooseRecommender, deleteSelected } =
+    useBulkActions(items, onApplied);
 
   const actions = [
-    { label: t(areAllDone ? 'selection.reopen' : 'selection.checkOff'), icon: areAllDone ? Undo2 : CircleCheck, isEnabled: canEdit, onPress: toggleDone },
+    {
+      label: t(areAllDone ? 'selection.reopen' : 'selection.checkOff'),
+      icon: areAllDone ? Undo2 : CircleCheck,
+      isEnabled: canEdit,
+      onPress: toggleDone,
+    },
     { label: t('selection.move'), icon: FolderInput, isEnabled: canEdit, onPress: chooseFolder },
-    { label: t('selection.recommender'), icon: UserRound, isEnabled: canEdit, onPress: chooseRecommender },
-    { label: t('common:actions.delete'), icon: Trash2, isEnabled: items.length > 0, isDestructive: true, onPress: deleteSelected },
+    {
+      label: t('selection.recommender'),
+      icon: UserRound,
+      isEnabled: canEdit,
+      onPress: chooseRecommender,
+    },
+    {
+      label: t('common:actions.delete'),
+      icon: Trash2,
+      isEnabled: items.length > 0,
+      isDestructive: true,
+      onPress: deleteSelected,
+    },
   ];
 
   return (
-    <Card role="toolbar" className="absolute inset-x-4 bottom-3 flex-row p-1" style={{ boxShadow: SHADOWS.raised }}>
+    <Card
+      role="toolbar"
+      className="absolute inset-x-4 bottom-3 flex-row p-1"
+      style={{ boxShadow: SHADOWS.raised }}
+    >
       {actions.map(({ label, icon, isEnabled, isDestructive, onPress }) => (
-        <Pressable key={label} role="button" aria-label={label} disabled={!isEnabled} onPress={onPress} className={cn('flex-1 items-center gap-1 py-2 active:opacity-60', !isEnabled && 'opacity-40')}>
+        <Pressable
+          key={label}
+          role="button"
+          aria-label={label}
+          disabled={!isEnabled}
+          onPress={onPress}
+          className={cn(
+            'flex-1 items-center gap-1 py-2 active:opacity-60',
+            !isEnabled && 'opacity-40',
+          )}
+        >
           <Icon icon={icon} color={isDestructive ? 'destructive' : 'foreground'} />
-          <Text variant="metadataStrong" numberOfLines={1} maxFontSizeMultiplier={1.2} className={cn(isDestructive && 'text-destructive')}>
+          <Text
+            variant="metadataStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className={cn(isDestructive && 'text-destructive')}
+          >
             {label}
           </Text>
         </Pressable>

@@ -17,7 +17,9 @@ export function SelectionHeader({ selection, selectedCount, listedIds }: Selecti
   const areAllSelected = selectedCount > 0 && selectedCount === listedIds.length;
   return (
     <ScreenHeader
-      title={selectedCount > 0 ? t('selection.count', { count: selectedCount }) : t('selection.start')}
+      title={
+        selectedCount > 0 ? t('selection.count', { count: selectedCount }) : t('selection.start')
+      }
       left={<IconButton icon={X} label={t('selection.end')} onPress={selection.endSelection} />}
       right={
         <IconButton

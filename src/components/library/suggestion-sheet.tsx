@@ -22,7 +22,10 @@ function describeReason(t: TFunction<['library', 'common']>, { item, reason }: S
   const timeAgo = formatTimeAgo(item.createdAt);
   switch (reason.type) {
     case 'severalRecommenders':
-      return t('suggestion.severalRecommenders', { name: reason.person.name, count: reason.otherCount });
+      return t('suggestion.severalRecommenders', {
+        name: reason.person.name,
+        count: reason.otherCount,
+      });
     case 'trackRecord':
       return t('suggestion.trackRecord', { name: reason.person.name, ...reason.trackRecord });
     case 'recommender':
@@ -48,7 +51,11 @@ export function SuggestionSheet({ candidates }: { candidates: readonly Item[] })
 
   if (!suggestion) {
     return (
-      <EmptyState icon={Shuffle} title={t('suggestion.emptyTitle')} message={t('suggestion.emptyMessage')}>
+      <EmptyState
+        icon={Shuffle}
+        title={t('suggestion.emptyTitle')}
+        message={t('suggestion.emptyMessage')}
+      >
         <Button variant="outline" label={t('common:actions.close')} onPress={closeSheet} />
       </EmptyState>
     );
@@ -58,7 +65,9 @@ export function SuggestionSheet({ candidates }: { candidates: readonly Item[] })
   const quotedReason = getRecommenders(getLibrary(), item).find(({ reason }) => reason)?.reason;
 
   function drawAgain(): void {
-    setDraw(drawFrom((pool.length > 1 ? pool : candidates).filter((candidate) => candidate !== item)));
+    setDraw(
+      drawFrom((pool.length > 1 ? pool : candidates).filter((candidate) => candidate !== item)),
+    );
   }
 
   function openItem(): void {
@@ -92,7 +101,16 @@ export function SuggestionSheet({ candidates }: { candidates: readonly Item[] })
         </Text>
       </View>
       <View className="flex-row gap-2">
-        {candidates.length > 1 && <Button className="flex-1" size="large" variant="outline" icon={Shuffle} label={t('suggestion.another')} onPress={drawAgain} />}
+        {candidates.length > 1 && (
+          <Button
+            className="flex-1"
+            size="large"
+            variant="outline"
+            icon={Shuffle}
+            label={t('suggestion.another')}
+            onPress={drawAgain}
+          />
+        )}
         <Button className="flex-1" size="large" label={t('suggestion.open')} onPress={openItem} />
       </View>
     </>

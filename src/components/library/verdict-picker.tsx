@@ -27,9 +27,17 @@ export function VerdictPicker({ value, onChange }: VerdictPickerProps) {
             aria-label={t(`verdicts.${verdict}`)}
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? null : verdict)}
-            className={cn('min-h-[86px] flex-1 items-center justify-center gap-2 rounded-2xl border border-border p-1 active:opacity-70', isSelected && 'border-primary bg-primary-soft')}
+            className={cn(
+              'min-h-[86px] flex-1 items-center justify-center gap-2 rounded-2xl border border-border p-1 active:opacity-70',
+              isSelected && 'border-primary bg-primary-soft',
+            )}
           >
-            <Icon icon={VERDICT_ICONS[verdict]} size={26} color={isSelected ? 'primary' : 'foreground'} isFilled={isSelected && verdict === 'loved'} />
+            <Icon
+              icon={VERDICT_ICONS[verdict]}
+              size={26}
+              color={isSelected ? 'primary' : 'foreground'}
+              isFilled={isSelected && verdict === 'loved'}
+            />
             <Text variant="smallStrong" className={cn('text-center', isSelected && 'text-primary')}>
               {t(`verdicts.${verdict}`)}
             </Text>

@@ -25,7 +25,10 @@ export function VerdictSheet({ itemId }: { itemId: string }) {
   if (!item) return null;
 
   const untoldPeople = people.filter((person) => !toldPeople.includes(person));
-  const title = people.length === 0 ? t('verdict.titleWithoutPerson') : t('verdict.title', { name: people[0]?.name, count: people.length });
+  const title =
+    people.length === 0
+      ? t('verdict.titleWithoutPerson')
+      : t('verdict.title', { name: people[0]?.name, count: people.length });
 
   function tellPerson(person: Person): void {
     if (!item?.verdict) return;
@@ -36,13 +39,32 @@ export function VerdictSheet({ itemId }: { itemId: string }) {
 
   return (
     <>
-      <ItemSheetHeader subject={item} status={t(`common:doneState.${item.category}`)} title={title} />
-      <VerdictPicker value={item.verdict} onChange={(verdict) => applyEdits([setVerdict(item.id, verdict)])} />
+      <ItemSheetHeader
+        subject={item}
+        status={t(`common:doneState.${item.category}`)}
+        title={title}
+      />
+      <VerdictPicker
+        value={item.verdict}
+        onChange={(verdict) => applyEdits([setVerdict(item.id, verdict)])}
+      />
       <View className="gap-2">
         {untoldPeople.map((person, index) => (
-          <Button key={person.id} size="large" variant={index === 0 ? 'primary' : 'outline'} icon={MessageCircle} label={t('verdict.tell', { name: person.name })} disabled={!item.verdict} onPress={() => tellPerson(person)} />
+          <Button
+            key={person.id}
+            size="large"
+            variant={index === 0 ? 'primary' : 'outline'}
+            icon={MessageCircle}
+            label={t('verdict.tell', { name: person.name })}
+            disabled={!item.verdict}
+            onPress={() => tellPerson(person)}
+          />
         ))}
-        <Button variant="quiet" label={t(item.verdict ? 'common:actions.done' : 'common:actions.notNow')} onPress={closeSheet} />
+        <Button
+          variant="quiet"
+          label={t(item.verdict ? 'common:actions.done' : 'common:actions.notNow')}
+          onPress={closeSheet}
+        />
       </View>
     </>
   );
