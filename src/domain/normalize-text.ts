@@ -1,5 +1,5 @@
 const NON_ASCII = /[^ -~]/;
-const APOSTROPHES = /['’]/g;
+const APOSTROPHES = /['`‘’ʻʼ]/g;
 const ASCII_SEPARATORS = /[^a-z0-9]+/g;
 const DIACRITICS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/gu;
@@ -14,7 +14,10 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   đ: 'd',
   ð: 'd',
   þ: 'th',
+  ħ: 'h',
   ı: 'i',
+  ŋ: 'n',
+  ŧ: 't',
   ς: 'σ',
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
@@ -31,7 +34,7 @@ export function foldText(text: string): string {
 
 /** Returns the comparison key of `text`: folded, with punctuation reduced to single spaces. */
 export function normalizeText(text: string): string {
-  const folded = foldText(text).replace(APOSTROPHES, '');
+  const folded = foldText(text).replace(APOSTROPHES, '').replaceAll('&', ' and ');
   const words = folded.replace(NON_ASCII.test(folded) ? SEPARATORS : ASCII_SEPARATORS, ' ').trim();
   // A title such as "÷" has no letter or digit and must not equal every other such title.
   return words || folded.trim();
