@@ -13,11 +13,16 @@ from sayso.auth.sessions import hash_user_id
 from sayso.core.hints import publish_hint
 from sayso.core.jobs import enqueue_job
 from sayso.core.runtime import Runtime
+from sayso.library.account_events import unlink_people
+from sayso.sharing.account_events import anonymize_sender
 
 
 def delete_account(runtime: Runtime, user_id: UUID) -> None:
     """Delete the user's row, which cascades to every table that they own, then their files."""
     with runtime.transaction() as session:
+        # These come first because they lock several users in id order.
+        anonymize_sender(session, user_id)
+        unlink_people(session, user_id)
         user = lock_user(session, user_id)
         session.add(
             DeletedAccount(

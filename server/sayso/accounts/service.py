@@ -11,11 +11,13 @@ from sayso.accounts.schemas import PushSettings
 from sayso.auth.models import DeviceSession
 from sayso.core.errors import SessionExpiredError
 from sayso.core.hints import publish_hint
+from sayso.sharing.account_events import share_display_name
 
 
 def rename_user(session: Session, user_id: UUID, display_name: str) -> User:
     user = lock_user(session, user_id)
     user.display_name = display_name
+    share_display_name(session, user_id, display_name)
     publish_hint(session, user_id, "account")
     return user
 
