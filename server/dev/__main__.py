@@ -11,7 +11,7 @@ from sqlalchemy import make_url
 
 from dev.adapters import build_development_adapters
 from dev.databases import connect_to_postgres, create_database, drop_database
-from dev.sample_data import load_starter_catalog, load_demo_accounts
+from dev.sample_data import load_demo_accounts, load_starter_catalog
 from dev.settings import load_development_settings
 from sayso.core.processes import run_api_server, run_celery_worker
 from sayso.core.runtime import Runtime

@@ -29,8 +29,8 @@ DEMO_EMAIL = "demo@sayso.test"
 CONNECTION_NAMES = ("Sam", "Priya", "Theo")
 # Sender, category, title, message, verdict, hours since it was sent.
 INBOX_ROWS: list[tuple[str, Category, str, str | None, Verdict | None, int]] = [
-    ("Priya", "movie", "Anatomy of a Fall", "Watch it, then tell me if she did it.", None, 2),
-    ("Sam", "book", "Project Hail Mary", "Don't read the back cover. Just start.", None, 20),
+    ("Priya", "movie", "Parasite", "Read nothing about it first. Trust me.", None, 2),
+    ("Sam", "book", "Pachinko", "Four generations, and I missed them all after.", None, 20),
     ("Theo", "tv", "The Bear", "You were right about episode seven.", "loved", 50),
     ("Theo", "music", "In Rainbows", None, None, 120),
 ]

@@ -31,6 +31,7 @@ def accept_entry(session: Session, user_id: UUID, entry_id: UUID) -> InboxEntry:
                 raise PremiumRequiredError
             entry.item_id = result.item_id
             entry.is_duplicate = result.status == "duplicate"
+            entry.recommender_note_id = result.recommender_note_id
         set_entry_state(session, entry, "accepted")
     return entry
 

@@ -64,6 +64,7 @@ class InboxEntry(Base):
     # The result of the latest acceptance.
     item_id: Mapped[UUID | None]
     is_duplicate: Mapped[bool] = mapped_column(default=False)
+    recommender_note_id: Mapped[UUID | None]
 
 
 class PushDelivery(Base):

@@ -32,9 +32,7 @@ class CurrentInvite(ApiModel):
 
 
 class InviteRedemption(ApiModel):
-    code: Annotated[
-        Text, Field(max_length=64, description="Case, spaces and hyphens are ignored.")
-    ]
+    code: Annotated[Text, Field(max_length=64, description="Case, spaces and hyphens are ignored.")]
 
 
 class Connection(ApiModel):
@@ -100,6 +98,7 @@ class InboxEntry(ApiModel):
     sent_at: datetime
     item_id: UUID | None = Field(description="The item that accepting the entry saved or found.")
     is_duplicate: bool = Field(description="Whether that item was in the library beforehand.")
+    recommender_note_id: UUID | None = Field(description="The note that a duplicate gained.")
 
 
 class InboxPage(ApiModel):
