@@ -8,7 +8,7 @@ it("removes the user's text from every field that can hold it", () => {
     request: { url: 'https://example.com/api/v1/catalog/search?query=PRIVATE' },
     breadcrumbs: [{ message: 'PRIVATE' }],
     extra: { note: 'PRIVATE' },
-    contexts: { device: { name: 'PRIVATE phone', model: 'Pixel 9' }, state: { title: 'PRIVATE' } },
+    contexts: { device: { name: 'PRIVATE phone', model: 'Pixel 9' }, item: { title: 'PRIVATE' } },
     exception: { values: [{ type: 'SyntaxError', value: 'Unexpected token in "PRIVATE"' }] },
   });
 

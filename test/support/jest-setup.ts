@@ -7,6 +7,12 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// The app syncs in the background, so state also changes outside `act`, and tests wait for it with
+// `findBy` queries. This flag stops React's warning; the testing library's own `act` still works.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 // React Query's five-minute garbage collection timers would keep the process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
