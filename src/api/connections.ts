@@ -1,0 +1,34 @@
+import type { ApiClient } from './client';
+
+export interface Invite {
+  code: string;
+  expiresAt: string;
+}
+
+export interface Connection {
+  id: string;
+  userId: string;
+  displayName: string;
+  createdAt: string;
+}
+
+/** Returns the newest invite that is neither used nor expired, or null. */
+export async function fetchCurrentInvite(api: ApiClient): Promise<Invite | null> {
+  return (await api.get<{ invite: Invite | null }>('/invites/current')).data.invite;
+}
+
+export async function createInvite(api: ApiClient): Promise<Invite> {
+  return (await api.post<Invite>('/invites')).data;
+}
+
+export async function redeemInvite(api: ApiClient, code: string): Promise<Connection> {
+  return (await api.post<Connection>('/invites/redeem', { code })).data;
+}
+
+export async function fetchConnections(api: ApiClient): Promise<Connection[]> {
+  return (await api.get<{ connections: Connection[] }>('/connections')).data.connections;
+}
+
+export async function deleteConnection(api: ApiClient, connectionId: string): Promise<void> {
+  await api.delete(`/connections/${connectionId}`);
+}

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { setEntryState, type InboxEntry, type InboxEntryState } from '@/api/inbox';
+import { useApi } from '@/contexts/session-context';
+import { useToast } from '@/contexts/toast-context';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useCacheEntry, useRefreshInbox } from '@/hooks/use-inbox';
+
+interface StateChange {
+  entry: InboxEntry;
+  state: InboxEntryState;
+}
+
+/** Returns a function that hides an entry optimistically and offers Undo. */
+export function useDismissEntry(): (entry: InboxEntry) => void {
+  const { t } = useTranslation(['sharing', 'common']);
+  const api = useApi();
+  const { showToast } = useToast();
+  const getErrorMessage = useErrorMessage();
+  const cacheEntry = useCacheEntry();
+  const refreshInbox = useRefreshInbox();
+
+  const { mutate: changeState } = useMutation({
+    // Mutations of one scope run in order, so Undo cannot overtake the dismissal.
+    scope: { id: 'inbox-entry-state' },
+    mutationFn: ({ entry, state }: StateChange) => setEntryState(api, entry.id, state),
+    onMutate: ({ entry, state }) => cacheEntry({ ...entry, state }),
+    onError: (error, { entry }) => {
+      cacheEntry(entry);
+      showToast({ message: getErrorMessage(error) });
+    },
+    onSettled: () => void refreshInbox(),
+  });
+
+  return (entry) => {
+    changeState({ entry, state: 'dismissed' });
+    showToast({
+      message: t('inbox.dismissed', { title: entry.payload.title }),
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => changeState({ entry: { ...entry, state: 'dismissed' }, state: 'read' }),
+      },
+    });
+  };
+}
