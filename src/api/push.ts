@@ -1,9 +1,7 @@
 import type { ApiClient } from './client';
+import type { components } from './generated/schema';
 
-export interface PushSettings {
-  pushToken: string | null;
-  isEnabled: boolean;
-}
+export type PushSettings = components['schemas']['PushSettings'];
 
 /** The settings belong to the session, so each device has its own. */
 export async function fetchPushSettings(api: ApiClient): Promise<PushSettings> {

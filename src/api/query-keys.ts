@@ -3,4 +3,9 @@ export const queryKeys = {
   account: () => ['account'] as const,
   appleSignIn: () => ['appleSignIn'] as const,
   catalogSources: () => ['catalogSources'] as const,
+  connections: () => ['connections'] as const,
+  inbox: () => ['inbox'] as const,
+  invite: () => ['invite'] as const,
+  pushSettings: () => ['pushSettings'] as const,
+  unreadCount: () => ['unreadCount'] as const,
 };

@@ -12,10 +12,11 @@ export function deletePerson(personId: string): RecordEdit {
   return deleteRecord('person', personId);
 }
 
-export function findLinkedPerson(people: Library['people'], connectionUserId: string): Person | undefined {
-  return [...people.values()].find(
-    (person) => person.connectionUserId === connectionUserId,
-  );
+export function findLinkedPerson(
+  people: Library['people'],
+  connectionUserId: string,
+): Person | undefined {
+  return [...people.values()].find((person) => person.connectionUserId === connectionUserId);
 }
 
 export function unlinkPerson(personId: string): RecordEdit {

@@ -3,7 +3,15 @@ import type { Item } from './records';
 /** All that a recipient learns about an item. It excludes notes, reasons and recommenders. */
 export type SendPayload = Pick<
   Item,
-  'category' | 'title' | 'externalId' | 'artworkUrl' | 'year' | 'creator' | 'address' | 'lat' | 'lng'
+  | 'category'
+  | 'title'
+  | 'externalId'
+  | 'artworkUrl'
+  | 'year'
+  | 'creator'
+  | 'address'
+  | 'lat'
+  | 'lng'
 >;
 
 /** A saved item, or a search result that has its id in `externalId`. */

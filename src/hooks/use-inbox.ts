@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { fetchInboxPage, fetchUnreadCount, type InboxEntry, type InboxPage } from '@/api/inbox';
@@ -22,7 +27,10 @@ export function useInbox() {
 
 export function useUnreadCount(): number {
   const api = useApi();
-  const { data } = useQuery({ queryKey: queryKeys.unreadCount(), queryFn: () => fetchUnreadCount(api) });
+  const { data } = useQuery({
+    queryKey: queryKeys.unreadCount(),
+    queryFn: () => fetchUnreadCount(api),
+  });
   return data ?? 0;
 }
 

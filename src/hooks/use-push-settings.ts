@@ -29,7 +29,9 @@ export function usePushSettings() {
     /** Whether the user allows notifications in Sayso, whatever the system permission is. */
     isEnabled: settings?.isEnabled ?? false,
     /** Whether notifications reach this device, or the pending value during a change. */
-    isActive: mutation.isPending ? mutation.variables : Boolean(settings?.isEnabled && settings.pushToken),
+    isActive: mutation.isPending
+      ? mutation.variables
+      : Boolean(settings?.isEnabled && settings.pushToken),
     /** The outcome of the last attempt to enable notifications. */
     registrationStatus: mutation.data ?? null,
     error: mutation.error,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -22,27 +22,33 @@ export function useSendForm(subject: SendSubject, connections: Connection[], onS
   const getUserName = useGetUserName();
   const getErrorMessage = useSendErrorMessage();
   const refreshConnections = useRefreshConnections();
-  const [draft, setDraft] = usePreference('sendDraft');
+  const [drafts, setDrafts] = usePreference('sendDrafts');
   const [sendId] = useState(createId);
-  const subjectKey = `${subject.category}:${subject.title}`;
+  const draftKey = `${subject.category}:${subject.title}`;
 
   const form = useForm<SendValues>({
     resolver: zodResolver(createSendSchema()),
     mode: 'onChange',
     defaultValues: {
       recipientIds: connections.length === 1 ? connections.map(({ userId }) => userId) : [],
-      message: draft?.subjectKey === subjectKey ? draft.message : '',
+      message: drafts[draftKey] ?? '',
     },
   });
 
+  function saveDraft(message: string): void {
+    const otherDrafts = Object.entries(drafts).filter(([key]) => key !== draftKey);
+    setDrafts(Object.fromEntries(message ? [...otherDrafts, [draftKey, message]] : otherDrafts));
+  }
+
+  const handleMessageChange = useEffectEvent(saveDraft);
   useEffect(
     () =>
       form.subscribe({
         name: 'message',
         formState: { values: true },
-        callback: ({ values }) => setDraft({ subjectKey, message: values.message }),
+        callback: ({ values }) => handleMessageChange(values.message),
       }),
-    [form, setDraft, subjectKey],
+    [form],
   );
 
   function getNames(userIds: string[]): string {
@@ -65,8 +71,10 @@ export function useSendForm(subject: SendSubject, connections: Connection[], onS
       .map(({ recipientId }) => recipientId);
     const deliveredIds = recipientIds.filter((userId) => !failedIds.includes(userId));
     const reports = [
-      deliveredIds.length > 0 && t('send.done', { count: deliveredIds.length, name: getNames(deliveredIds) }),
-      failedIds.length > 0 && t('send.notConnected', { count: failedIds.length, name: getNames(failedIds) }),
+      deliveredIds.length > 0 &&
+        t('send.done', { count: deliveredIds.length, name: getNames(deliveredIds) }),
+      failedIds.length > 0 &&
+        t('send.notConnected', { count: failedIds.length, name: getNames(failedIds) }),
     ];
     showToast({ message: reports.filter(Boolean).join('\n') });
 
@@ -75,13 +83,15 @@ export function useSendForm(subject: SendSubject, connections: Connection[], onS
       void refreshConnections();
     }
     if (deliveredIds.length > 0) {
-      if (message) setDraft(null);
+      saveDraft('');
       onSent();
     }
   }
 
   const submitForm = form.handleSubmit((values) =>
-    sendItem(values).catch((error: unknown) => form.setError('root', { message: getErrorMessage(error) })),
+    sendItem(values).catch((error: unknown) =>
+      form.setError('root', { message: getErrorMessage(error) }),
+    ),
   );
 
   return { form, submitForm, getNames };

@@ -4,5 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 export function useShowConnections(): () => void {
   const navigation = useNavigation();
   return () =>
-    navigation.navigate('Tabs', { screen: 'People', params: { segment: 'connections' } }, { pop: true });
+    navigation.navigate(
+      'Tabs',
+      { screen: 'People', params: { segment: 'connections' } },
+      { pop: true },
+    );
 }

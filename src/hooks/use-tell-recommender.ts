@@ -21,7 +21,8 @@ export function useTellRecommender(): (item: Item, person: Person, verdict: Verd
   const getErrorMessage = useSendErrorMessage();
 
   return (item, person, verdict) => {
-    const shareThanks = () => void sharing.shareText(t(`thanks.text.${verdict}`, { title: item.title }));
+    const shareThanks = () =>
+      void sharing.shareText(t(`thanks.text.${verdict}`, { title: item.title }));
     if (!person.connectionUserId) return shareThanks();
 
     createSend(api, {
@@ -32,7 +33,8 @@ export function useTellRecommender(): (item: Item, person: Person, verdict: Verd
       payload: toSendPayload(item),
     }).then(
       ([result]) => {
-        if (result?.status === 'delivered') showToast({ message: t('thanks.done', { name: person.name }) });
+        if (result?.status === 'delivered')
+          showToast({ message: t('thanks.done', { name: person.name }) });
         else shareThanks();
       },
       (error: unknown) =>

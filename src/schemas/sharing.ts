@@ -17,6 +17,8 @@ export type SendValues = z.infer<ReturnType<typeof createSendSchema>>;
 export function createRedeemSchema() {
   const lengthMessage = t('sharing:redeem.wrongLength', { length: INVITE_CODE_LENGTH });
   return z.object({
-    code: z.string().check(z.overwrite(parseInviteCode), z.length(INVITE_CODE_LENGTH, lengthMessage)),
+    code: z
+      .string()
+      .check(z.overwrite(parseInviteCode), z.length(INVITE_CODE_LENGTH, lengthMessage)),
   });
 }

@@ -17,7 +17,8 @@ export function ConnectionsPlaceholder() {
   const showConnections = useShowConnections();
   const { data: connections, error, refetch } = useConnections();
 
-  if (!connections && error) return <LoadError subject="connections" error={error} onRetry={refetch} />;
+  if (!connections && error)
+    return <LoadError subject="connections" error={error} onRetry={refetch} />;
   if (!connections) return <SkeletonList rowCount={2} />;
   return (
     <>

@@ -19,7 +19,9 @@ export function NotificationsRow() {
       <ListRow
         icon={Bell}
         title={title}
-        subtitle={error ? getErrorMessage(error) : t(`notifications.${registrationStatus ?? 'granted'}`)}
+        subtitle={
+          error ? getErrorMessage(error) : t(`notifications.${registrationStatus ?? 'granted'}`)
+        }
         trailing={
           <Switch
             aria-label={title}

@@ -39,9 +39,14 @@ export function SendForm({ subject, connections }: SendFormProps) {
         multiline
         label={t('send.messageLabel')}
         placeholder={t('send.messagePlaceholder')}
-        hint={t('common:characterCount', { count: countCodePoints(message.trim()), limit: LIMITS.message })}
+        hint={t('common:characterCount', {
+          count: countCodePoints(message.trim()),
+          limit: LIMITS.message,
+        })}
       />
-      {isOffline && <Notice icon={CloudOff} title={t('common:offline')} message={t('send.offlineMessage')} />}
+      {isOffline && (
+        <Notice icon={CloudOff} title={t('common:offline')} message={t('send.offlineMessage')} />
+      )}
       {!isOffline && errorMessage && <Notice icon={CircleAlert} message={errorMessage} />}
       <Button
         size="large"

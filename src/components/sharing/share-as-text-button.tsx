@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useServices } from '@/contexts/services-context';
-import { toSendPayload, type SendSubject } from '@/domain/send-payload';
+import type { SendSubject } from '@/domain/send-payload';
 import { formatShareText } from '@/domain/share-text';
 
 interface ShareAsTextButtonProps {
@@ -14,12 +14,13 @@ interface ShareAsTextButtonProps {
 export function ShareAsTextButton({ subject, message }: ShareAsTextButtonProps) {
   const { t } = useTranslation('sharing');
   const { sharing } = useServices();
+  const text = [message, formatShareText(subject)].filter(Boolean).join('\n\n');
   return (
     <Button
       variant="quiet"
       icon={Share}
       label={t('send.shareAsText')}
-      onPress={() => void sharing.shareText(formatShareText(toSendPayload(subject), message))}
+      onPress={() => void sharing.shareText(text)}
     />
   );
 }
