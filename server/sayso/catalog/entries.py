@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from sayso.catalog.arrays import format_array
 from sayso.catalog.schemas import CatalogResult
 
 ARTWORK_PATH_PREFIX = "/api/v1/catalog/artwork/"
@@ -32,7 +33,7 @@ def fetch_results(session: Session, ids: list[str]) -> dict[str, CatalogResult]:
     """Return the entries by id. Each of `ids` must be a well-formed UUID."""
     if not ids:
         return {}
-    rows = session.connection().execute(_RESULTS, {"ids": ids})
+    rows = session.connection().execute(_RESULTS, {"ids": format_array(ids)})
     names = list(rows.keys())
     return {
         row[0]: CatalogResult.model_validate(dict(zip(names, row, strict=True)))

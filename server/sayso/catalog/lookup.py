@@ -3,16 +3,17 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from typing import NamedTuple
-from uuid import UUID
 
 from sqlalchemy import text
 from sqlalchemy.orm import Session
+
+from sayso.catalog.arrays import format_array
 
 
 class EntrySummary(NamedTuple):
     """The fields that decide whether an entry is a given work."""
 
-    id: UUID
+    id: str
     category: str
     title: str
     alternative_titles: list[str]
@@ -25,7 +26,9 @@ class EntrySummary(NamedTuple):
     sources: list[str]
 
 
-_SUMMARY_COLUMNS = ", ".join(f"entry.{name}" for name in EntrySummary._fields)
+_SUMMARY_COLUMNS = ", ".join(
+    ["CAST(entry.id AS text)", *(f"entry.{name}" for name in EntrySummary._fields[1:])]
+)
 # OFFSET 0 keeps each lateral subquery an index lookup while a load outgrows the table statistics.
 _BY_IDENTIFIER = text(f"""
     SELECT query.identifier, {_SUMMARY_COLUMNS}
@@ -51,7 +54,7 @@ def find_by_identifiers(
     session: Session, identifiers: Iterable[str]
 ) -> defaultdict[str, list[EntrySummary]]:
     entries = defaultdict(list)
-    rows = session.execute(_BY_IDENTIFIER, {"identifiers": list(set(identifiers))})
+    rows = session.execute(_BY_IDENTIFIER, {"identifiers": format_array(set(identifiers))})
     for identifier, *values in rows.all():
         entries[identifier].append(EntrySummary._make(values))
     return entries
@@ -63,8 +66,8 @@ def find_by_title_keys(
     """Return the entries that have a title with each of `keys`, given as (category, title key)."""
     unique_keys = set(keys)
     parameters = {
-        "categories": [category for category, _ in unique_keys],
-        "title_keys": [title_key for _, title_key in unique_keys],
+        "categories": format_array(category for category, _ in unique_keys),
+        "title_keys": format_array(title_key for _, title_key in unique_keys),
     }
     entries = defaultdict(list)
     for title_key, *values in session.execute(_BY_TITLE_KEY, parameters).all():

@@ -8,7 +8,6 @@ import re
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -46,14 +45,14 @@ def match_entries(session: Session, queries: Sequence[MatchQuery]) -> list[Catal
         or _match_title(query, title, entries_by_title[title_key])
         for query, title, title_key in zip(queries, titles, title_keys, strict=True)
     ]
-    results = fetch_results(session, [str(entry_id) for entry_id in entry_ids if entry_id])
-    return [results.get(str(entry_id)) for entry_id in entry_ids]
+    results = fetch_results(session, [entry_id for entry_id in entry_ids if entry_id])
+    return [results.get(entry_id) if entry_id else None for entry_id in entry_ids]
 
 
 def find_identified_entry(session: Session, scheme: str, value: str) -> CatalogResult | None:
     """Return the entry with an identifier in any category, or None unless there is exactly one."""
     identifier = format_identifier(scheme, value)
-    entry_ids = [str(entry.id) for entry in find_by_identifiers(session, [identifier])[identifier]]
+    entry_ids = [entry.id for entry in find_by_identifiers(session, [identifier])[identifier]]
     return fetch_results(session, entry_ids).get(entry_ids[0]) if len(entry_ids) == 1 else None
 
 
@@ -72,7 +71,7 @@ def _match_identifiers(
     query: MatchQuery,
     entries_by_identifier: defaultdict[str, list[EntrySummary]],
     same_title_entries: list[EntrySummary],
-) -> UUID | None:
+) -> str | None:
     """Match by identifier. If several entries have it, the title decides."""
     entry_ids = {
         entry.id
@@ -85,7 +84,7 @@ def _match_identifiers(
     return entry_ids.pop() if len(entry_ids) == 1 else None
 
 
-def _match_title(query: MatchQuery, title: str, entries: list[EntrySummary]) -> UUID | None:
+def _match_title(query: MatchQuery, title: str, entries: list[EntrySummary]) -> str | None:
     """Match the entry that most details confirm, or else the only entry with this spelling.
 
     "The Batman" is not "Batman", so another spelling matches only when a detail confirms it.

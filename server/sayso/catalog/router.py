@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from sayso.catalog.artwork.images import ARTWORK_NAME_PATTERN, get_artwork_key
 from sayso.catalog.credits import get_credit
+from sayso.catalog.entries import get_entries
 from sayso.catalog.matching import find_identified_entry
 from sayso.catalog.models import CatalogSource
 from sayso.catalog.schemas import (
@@ -60,6 +61,15 @@ def look_up_entry(
     with runtime.transaction() as session:
         entry = find_identified_entry(session, scheme, value)
     return CatalogResults(results=[entry] if entry else [])
+
+
+@router.get("/catalog/entries/{entry_id}")
+def get_catalog_entry(
+    runtime: CurrentRuntime, entry_id: Annotated[str, Path(max_length=200)]
+) -> CatalogResults:
+    """Get the entry that an item's `externalId` names. `results` has one entry or none."""
+    with runtime.transaction() as session:
+        return CatalogResults(results=list(get_entries(session, [entry_id]).values()))
 
 
 @router.get("/catalog/sources")

@@ -6,7 +6,7 @@ candidate that ranking then rejects. Changing a function here requires rebuildin
 
 import math
 import re
-from functools import lru_cache
+from functools import cache, lru_cache
 from zlib import crc32
 
 from sayso.catalog.normalization import normalize_text
@@ -17,7 +17,7 @@ MIN_TYPO_LENGTH = 3
 CELL_SIZES = (0.02, 0.25, 4.0)
 
 _MAX_PATTERN_LENGTH = 24
-_INNER_PUNCTUATION = re.compile(r"\S*\w[^\w\s'’]+\w\S*")
+_INNER_PUNCTUATION = re.compile(r"\w[^\w'’]+\w")
 _ELIDED_ARTICLE = re.compile(r"\b[dlDL]['’](\w+)")
 # Thai, kana and Han characters, which are written without spaces between words.
 _UNSPACED_RUN = re.compile("[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]+")
@@ -32,11 +32,12 @@ def build_word_term(word: str) -> int:
     return hash_term(word[:STEM_LENGTH])
 
 
-@lru_cache(maxsize=30_000)
+@lru_cache(maxsize=50_000)
 def build_prefix_terms(stem: str) -> tuple[int, ...]:
     return tuple([hash_term(stem[:length]) for length in range(1, len(stem) + 1)])
 
 
+@cache
 def build_category_term(category: str) -> int:
     return hash_term(f"category {category}")
 
@@ -59,7 +60,10 @@ def list_extra_words(text: str) -> list[str]:
     "Spider-Man" gives "spiderman", "L'Avventura" gives "avventura", and a run of an unspaced
     script gives its suffixes, so that a query can start inside it.
     """
-    words = [normalize_text(token).replace(" ", "") for token in _INNER_PUNCTUATION.findall(text)]
+    if text.isascii() and text.replace(" ", "").isalnum():
+        return []
+    tokens = [token for token in text.split() if _INNER_PUNCTUATION.search(token)]
+    words = [normalize_text(token).replace(" ", "") for token in tokens]
     words += [normalize_text(word) for word in _ELIDED_ARTICLE.findall(text)]
     if not text.isascii():
         for run in _UNSPACED_RUN.findall(normalize_text(text)):

@@ -31,7 +31,7 @@ def load_entries(runtime, *rows):
     """Load `rows` and return the entry that each one created."""
     report = load_rows(runtime, *rows)
     assert report.rejection_examples == []
-    ids = [str(build_entry_id(SourceRecord(**complete_row(row)))) for row in rows]
+    ids = [build_entry_id(SourceRecord(**complete_row(row))) for row in rows]
     with runtime.transaction() as session:
         entries = get_entries(session, ids)
     return [entries[entry_id] for entry_id in ids]

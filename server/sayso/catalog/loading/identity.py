@@ -1,7 +1,6 @@
 """Decides whether a source record describes a work that the catalog already has."""
 
 from collections.abc import Iterable
-from uuid import UUID
 
 from sayso.catalog.agreement import compute_distance_km, do_addresses_agree, do_creators_agree
 from sayso.catalog.identifiers import have_conflicting_identifiers
@@ -13,10 +12,8 @@ _MAX_PLACE_DISTANCE_KM = 0.15
 # Sources date a book by different editions, and a podcast by different episodes.
 _LOOSELY_DATED_CATEGORIES = ("book", "podcast")
 
-Known = Entry | EntrySummary
 
-
-def select_by_identifier(incoming: Entry, candidates: Iterable[Known]) -> UUID | None:
+def select_by_identifier(incoming: Entry, candidates: Iterable[EntrySummary]) -> str | None:
     """Select among `candidates`, which share an identifier with `incoming`, the closest one."""
     identifiers = set(incoming.identifiers)
     shared_counts = {}
@@ -31,7 +28,7 @@ def select_by_identifier(incoming: Entry, candidates: Iterable[Known]) -> UUID |
     return max(sorted(shared_counts), key=shared_counts.__getitem__, default=None)
 
 
-def select_by_title(incoming: Entry, candidates: Iterable[Known]) -> UUID | None:
+def select_by_title(incoming: Entry, candidates: Iterable[EntrySummary]) -> str | None:
     """Select among `candidates`, which share a title with `incoming`, the one confirmed best."""
     scores = {
         candidate.id: score
@@ -42,17 +39,11 @@ def select_by_title(incoming: Entry, candidates: Iterable[Known]) -> UUID | None
     return best_ids[0] if len(best_ids) == 1 else None
 
 
-def exclude_same_source(incoming: Entry, candidates: Iterable[Known]) -> list[Known]:
-    """Drop the entries that hold another record of the source, which tells its works apart."""
-    source = get_primary_source(incoming.sources[0])
-    return [
-        candidate
-        for candidate in candidates
-        if source not in map(get_primary_source, candidate.sources)
-    ]
+def has_source(entry: Entry | EntrySummary, source: str) -> bool:
+    return get_primary_source(source) in map(get_primary_source, entry.sources)
 
 
-def _score_agreement(incoming: Entry, candidate: Known) -> int:
+def _score_agreement(incoming: Entry, candidate: EntrySummary) -> int:
     """Return how strongly the details say that both are one work. Zero or less means no."""
     if incoming.category == "place":
         return int(_is_same_place(incoming, candidate))
@@ -72,7 +63,7 @@ def _score_agreement(incoming: Entry, candidate: Known) -> int:
     return score
 
 
-def _is_same_place(incoming: Entry, candidate: Known) -> bool:
+def _is_same_place(incoming: Entry, candidate: EntrySummary) -> bool:
     if (
         incoming.lat is not None
         and incoming.lng is not None

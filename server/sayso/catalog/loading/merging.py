@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from functools import lru_cache
-from uuid import UUID, uuid5
+from hashlib import sha256
 
 from sayso.catalog.credits import STARTER_SOURCE, get_credit
 from sayso.catalog.identifiers import format_identifier
@@ -13,7 +13,6 @@ from sayso.catalog.loading.records import (
     get_primary_source,
 )
 
-_ID_NAMESPACE = UUID("6f1c1c0e-52b1-4f0b-9d0a-3c5a7e9b2d41")
 # The fields of a group are replaced together. The first one says whether the group is set.
 _FIELD_GROUPS = (
     ("title",),
@@ -33,11 +32,11 @@ _CURATED_FIELDS = ("title", "year", "creator", "description", "address")
 _ASSUMED_RATING_VOTES = 20
 
 
-@dataclass(slots=True, kw_only=True)
+@dataclass(kw_only=True)
 class Entry:
     """A row of `catalog_entries` while it is being merged."""
 
-    id: UUID
+    id: str
     category: str
     title: str
     alternative_titles: list[str]
@@ -65,17 +64,18 @@ def build_record_key(record: SourceRecord) -> str:
     return f"record:{record.category}/{get_primary_source(record.source)}/{record.source_id}"
 
 
-def build_entry_id(record: SourceRecord) -> UUID:
-    """Return the id of the entry that `record` creates. It is the same in every database."""
-    return uuid5(_ID_NAMESPACE, build_record_key(record))
+def build_entry_id(record: SourceRecord) -> str:
+    """Return the UUID of the entry that `record` creates. It is the same in every database."""
+    digest = sha256(build_record_key(record).encode()).hexdigest()
+    return f"{digest[:8]}-{digest[8:12]}-8{digest[13:16]}-8{digest[17:20]}-{digest[20:32]}"
 
 
 def list_identifiers(record: SourceRecord) -> list[str]:
     return list(dict.fromkeys(_iterate_identifiers(record)))
 
 
-def create_entry(record: SourceRecord, popularity: float | None, artwork_name: str | None) -> Entry:
-    """Return `record` as an entry of its own. `popularity` is on the common scale."""
+def create_entry(record: SourceRecord, artwork_name: str | None) -> Entry:
+    """Return `record` as an entry of its own, with its popularity still on the source's scale."""
     has_rating = record.rating is not None
     return Entry(
         id=build_entry_id(record),
@@ -90,7 +90,7 @@ def create_entry(record: SourceRecord, popularity: float | None, artwork_name: s
         if has_rating
         else None,
         rating_votes=record.rating_votes if has_rating else None,
-        popularity=popularity,
+        popularity=record.popularity or None,
         artwork_url=record.artwork_url,
         artwork_name=artwork_name,
         trailer_url=record.trailer_url,

@@ -19,6 +19,12 @@ class LoadReport:
     rejected_count: int = 0
     rejection_examples: list[str] = field(default_factory=list)
 
+    def add_counts(self, other: "LoadReport") -> None:
+        self.added_count += other.added_count
+        self.updated_count += other.updated_count
+        self.unchanged_count += other.unchanged_count
+        self.unmatched_count += other.unmatched_count
+
     def add_rejection(self, message: str) -> None:
         self.rejected_count += 1
         if len(self.rejection_examples) < MAX_REJECTION_EXAMPLES:

@@ -1,9 +1,9 @@
 """Derives the rows of the search tables from an entry."""
 
 from collections.abc import Iterator
-from typing import NamedTuple
-from uuid import UUID
+from dataclasses import dataclass
 
+from sayso.catalog.arrays import format_array
 from sayso.catalog.loading.merging import Entry
 from sayso.catalog.normalization import build_title_key, normalize_text
 from sayso.catalog.terms import (
@@ -23,8 +23,9 @@ _ALTERNATIVE_TITLE_PENALTY = 3
 _MAX_NORMALIZED_LENGTH = 300
 
 
-class TitleRow(NamedTuple):
-    entry_id: UUID
+@dataclass
+class TitleRow:
+    entry_id: str
     position: int
     category: str
     title: str
@@ -34,8 +35,8 @@ class TitleRow(NamedTuple):
     popularity: float
     lat: float | None
     lng: float | None
-    terms: list[int]
-    typo_keys: list[int]
+    terms: str
+    typo_keys: str
 
 
 def build_title_rows(entry: Entry) -> Iterator[TitleRow]:
@@ -71,8 +72,8 @@ def build_title_rows(entry: Entry) -> Iterator[TitleRow]:
             popularity - _ALTERNATIVE_TITLE_PENALTY if position else popularity,
             entry.lat,
             entry.lng,
-            list(terms),
-            [key for spelling in spellings for key in build_typo_keys(spelling)],
+            format_array(terms),
+            format_array([key for spelling in spellings for key in build_typo_keys(spelling)]),
         )
 
 

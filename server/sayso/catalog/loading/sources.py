@@ -17,13 +17,14 @@ class SourceStatistics:
         self._histograms: defaultdict[SourceKey, Counter[int]] = defaultdict(Counter)
         self._credited_sources: set[SourceKey] = set()
 
-    def add_record(self, record: SourceRecord) -> None:
-        self._credited_sources.add((record.source, record.category))
-        if record.rating_source:
-            self._credited_sources.add((record.rating_source, record.category))
-        if record.popularity:
-            key = get_primary_source(record.source), record.category
-            self._histograms[key][compute_bucket(record.popularity)] += 1
+    def add_records(self, records: list[SourceRecord]) -> None:
+        for record in records:
+            self._credited_sources.add((record.source, record.category))
+            if record.rating_source:
+                self._credited_sources.add((record.rating_source, record.category))
+            if record.popularity:
+                key = get_primary_source(record.source), record.category
+                self._histograms[key][compute_bucket(record.popularity)] += 1
 
     def save_scales(self, session: Session) -> dict[SourceKey, PopularityScale]:
         """Store the sources and return the scale of each.

@@ -5,8 +5,9 @@ from typing import NamedTuple
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from sqlalchemy import Connection
+from sqlalchemy import Connection, TextClause
 
+from sayso.catalog.arrays import format_array
 from sayso.catalog.models import WORK_CATEGORIES
 from sayso.catalog.normalization import build_title_key
 from sayso.catalog.search import statements
@@ -57,8 +58,8 @@ def fetch_direct_candidates(connection: Connection, query: SearchQuery) -> list[
         "terms": [*map(build_word_term, _select_indexed_words(query)), *_list_scope_terms(query)],
         "word_patterns": [f"% {_LIKE_WILDCARD.sub('_', word)}%" for word in query.required_words],
     }
-    rows = connection.execute(statements.build_direct_statement(_get_scope(query)), parameters)
-    return list(map(Candidate._make, rows.all()))
+    statement = statements.build_direct_statement(_get_scope(query))
+    return _fetch_candidates(connection, statement, parameters)
 
 
 def fetch_relaxed_candidates(connection: Connection, query: SearchQuery) -> list[Candidate]:
@@ -72,7 +73,17 @@ def fetch_relaxed_candidates(connection: Connection, query: SearchQuery) -> list
         "title_keys": [build_title_key(" ".join(query.words[:count])) for count in word_counts],
     }
     statement = statements.build_relaxed_statement(_get_scope(query), len(term_groups))
-    return list(map(Candidate._make, connection.execute(statement, parameters).all()))
+    return _fetch_candidates(connection, statement, parameters)
+
+
+def _fetch_candidates(
+    connection: Connection, statement: TextClause, parameters: dict[str, object]
+) -> list[Candidate]:
+    values = {
+        name: format_array(value) if isinstance(value, list) else value
+        for name, value in parameters.items()
+    }
+    return list(map(Candidate._make, connection.execute(statement, values).all()))
 
 
 def _select_indexed_words(query: SearchQuery) -> list[str]:
@@ -91,7 +102,7 @@ def _build_corrected_term_groups(connection: Connection, words: list[str]) -> li
         for probe in build_typo_probes(spelling, length)
     ]
     stems = set(
-        (connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": probes}) or "").split()
+        (connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": format_array(probes)}) or "").split()
     )
     # The last word of a query may be incomplete, so a prefix of a stem counts as known.
     unknown_words = [
