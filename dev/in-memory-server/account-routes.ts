@@ -14,7 +14,7 @@ export function addAccountRoutes(server: InMemoryServer): void {
 
   server.addPublicRoute('POST', '/auth/codes', () => undefined);
   server.addPublicRoute<{ email: string; code: string }>('POST', '/auth/sessions', ({ body }) => {
-    if (body.code !== SIGN_IN_CODE) throw new HttpError(400, 'code_incorrect');
+    if (body.code !== SIGN_IN_CODE) throw new HttpError(400, 'invalid_code');
     return signIn(body.email);
   });
   server.addPublicRoute('POST', '/auth/apple', () => signIn('apple@sayso.test'));

@@ -1,5 +1,5 @@
 import type { User } from '@/api/account';
-import type { PullPage, PushChange } from '@/api/sync';
+import type { PullPage, PushChange, PushResult } from '@/api/sync';
 import { CATEGORIES } from '@/domain/categories';
 import { getDefaultFolderId } from '@/domain/derived-ids';
 import { createRecord, type RecordEdit } from '@/domain/edits';
@@ -40,7 +40,7 @@ export class ServerAccount {
   user: User;
   readonly hints = createEmitter<HintType>();
   /** Return a rejection code to reject a pushed change. */
-  getRejectionCode: (change: PushChange) => string | undefined = () => undefined;
+  getRejectionCode: (change: PushChange) => PushResult['code'] | undefined = () => undefined;
 
   private readonly rows = new Map<string, Row>();
   private version = 0;

@@ -6,7 +6,13 @@ export function addSyncRoutes(server: InMemoryServer): void {
   server.addRoute<{ changes: PushChange[] }>('POST', '/sync/push', ({ account, body }) => {
     const results = body.changes.map((change): PushResult => {
       const code = account.getRejectionCode(change) ?? null;
-      return { id: change.id, status: code ? 'rejected' : 'applied', code, survivingId: null };
+      return {
+        id: change.id,
+        status: code ? 'rejected' : 'applied',
+        code,
+        message: code,
+        survivingId: null,
+      };
     });
     account.applyChanges(body.changes.filter((_, index) => results[index]?.status === 'applied'));
     return { results };

@@ -1,13 +1,7 @@
 import type { ApiClient } from './client';
+import type { components } from './generated/schema';
 
-export interface User {
-  id: string;
-  email: string | null;
-  displayName: string | null;
-  isPremium: boolean;
-  premiumUntil: string | null;
-  createdAt: string;
-}
+export type User = components['schemas']['Account'];
 
 export async function fetchAccount(api: ApiClient): Promise<User> {
   return (await api.get<User>('/account')).data;
@@ -15,7 +9,7 @@ export async function fetchAccount(api: ApiClient): Promise<User> {
 
 export async function updateAccount(
   api: ApiClient,
-  fields: { displayName: string },
+  fields: components['schemas']['AccountUpdate'],
 ): Promise<User> {
   return (await api.patch<User>('/account', fields)).data;
 }

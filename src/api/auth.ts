@@ -1,12 +1,9 @@
 import type { AppleCredential } from '@/services/apple-sign-in';
 
-import type { User } from './account';
 import type { ApiClient } from './client';
+import type { components } from './generated/schema';
 
-export interface Session {
-  token: string;
-  user: User;
-}
+export type Session = components['schemas']['SignInResult'];
 
 export async function requestSignInCode(api: ApiClient, email: string): Promise<void> {
   await api.post('/auth/codes', { email });

@@ -1,42 +1,11 @@
-import type {
-  Entity,
-  Folder,
-  Goal,
-  Item,
-  Person,
-  RankedList,
-  RecommenderNote,
-  Season,
-} from '@/domain/records';
-
 import type { ApiClient } from './client';
+import type { components } from './generated/schema';
 
-export interface PushChange {
-  entity: Entity;
-  id: string;
-  updatedAt: string;
-  fields: Record<string, unknown>;
-  deleted?: boolean | null;
-}
-export interface PushResult {
-  id: string;
-  status: 'applied' | 'merged' | 'rejected';
-  code?: string | null;
-  survivingId?: string | null;
-}
-export interface PullPage {
-  items: Item[];
-  seasons: Season[];
-  recommenderNotes: RecommenderNote[];
-  people: Person[];
-  folders: Folder[];
-  goals: Goal[];
-  rankedLists: RankedList[];
-  deletions: { entity: Entity; id: string; survivingId?: string | null }[];
-  cursor: string;
-  hasMore: boolean;
-  serverTime: string;
-}
+type Schemas = components['schemas'];
+
+export type PushChange = Schemas['PushRequest']['changes'][number];
+export type PushResult = Schemas['ChangeResult'];
+export type PullPage = Schemas['PullResponse'];
 
 /** Longer than the default, since a request can carry 1,000 records over a slow connection. */
 const SYNC_TIMEOUT_MS = 20_000;
@@ -46,7 +15,7 @@ export async function pushChanges(
   changes: PushChange[],
   signal: AbortSignal,
 ): Promise<PushResult[]> {
-  const response = await api.post<{ results: PushResult[] }>(
+  const response = await api.post<Schemas['PushResponse']>(
     '/sync/push',
     { changes },
     { signal, timeout: SYNC_TIMEOUT_MS },

@@ -1,72 +1,18 @@
-export type Category = 'movie' | 'tv' | 'book' | 'music' | 'podcast' | 'place';
-export type ItemStatus = 'todo' | 'done';
-export type Verdict = 'loved' | 'liked' | 'notForMe';
+import type { components } from '@/api/generated/schema';
 
-interface SyncedRecord {
-  id: string;
-  updatedAt: string;
-}
-export interface Item extends SyncedRecord {
-  category: Category;
-  title: string;
-  externalSource: 'catalog' | 'places' | 'manual' | 'import';
-  externalId: string | null;
-  artworkUrl: string | null;
-  description: string | null;
-  year: number | null;
-  creator: string | null;
-  rating: number | null;
-  ratingSource: string | null;
-  trailerUrl: string | null;
-  address: string | null;
-  lat: number | null;
-  lng: number | null;
-  recommenderId: string | null;
-  reason: string | null;
-  note: string | null;
-  folderId: string;
-  status: ItemStatus;
-  doneAt: string | null;
-  needsEnrichment: boolean;
-  link: string | null;
-  photoId: string | null;
-  verdict: Verdict | null;
-  verdictAsked: boolean;
-  createdAt: string;
-}
-export interface Season extends SyncedRecord {
-  itemId: string;
-  number: number;
-  done: boolean;
-}
-export interface RecommenderNote extends SyncedRecord {
-  itemId: string;
-  personId: string | null;
-  reason: string | null;
-  createdAt: string;
-}
-export interface Person extends SyncedRecord {
-  name: string;
-  connectionUserId: string | null;
-  createdAt: string;
-}
-export interface Folder extends SyncedRecord {
-  name: string;
-  isDefault: boolean;
-  category: Category | null;
-  sortIndex: number;
-}
-export interface Goal extends SyncedRecord {
-  category: Category | null;
-  target: number;
-  deadline: string;
-  createdAt: string;
-}
-export interface RankedList extends SyncedRecord {
-  name: string;
-  itemIds: string[];
-  createdAt: string;
-}
+type Schemas = components['schemas'];
+
+export type Item = Schemas['ItemRecord'];
+export type Season = Schemas['SeasonRecord'];
+export type RecommenderNote = Schemas['RecommenderNoteRecord'];
+export type Person = Schemas['PersonRecord'];
+export type Folder = Schemas['FolderRecord'];
+export type Goal = Schemas['GoalRecord'];
+export type RankedList = Schemas['RankedListRecord'];
+
+export type Category = Item['category'];
+export type ItemStatus = Item['status'];
+export type Verdict = NonNullable<Item['verdict']>;
 
 export interface RecordByEntity {
   item: Item;

@@ -29,12 +29,6 @@ function setStatus(item: Item, isDone: boolean, doneAt: string): RecordEdit[] {
   ];
 }
 
-function setAllSeasonsDone(library: Library, item: Item, done: boolean): RecordEdit[] {
-  return getSeasons(library, item.id)
-    .filter((season) => season.done !== done)
-    .map((season) => updateRecord('season', season.id, { done }));
-}
-
 /** Checks or unchecks an item and all of its seasons. */
 export function setItemDone(
   library: Library,
@@ -42,10 +36,8 @@ export function setItemDone(
   isDone: boolean,
   now = new Date(),
 ): RecordEdit[] {
-  return [
-    ...setStatus(item, isDone, now.toISOString()),
-    ...setAllSeasonsDone(library, item, isDone),
-  ];
+  const seasonEdits = getSeasons(library, item.id).filter((season) => season.done !== isDone).map((season) => updateRecord('season', season.id, { done: isDone }));
+  return [...setStatus(item, isDone, now.toISOString()), ...seasonEdits];
 }
 
 /** Checks or unchecks one season. The show is done exactly when all of its seasons are. */
@@ -104,15 +96,8 @@ export function reconcileSeasons(library: Library): RecordEdit[] {
     const isEveryDone = seasons.every((season) => season.done);
     if (isEveryDone === (item.status === 'done')) continue;
 
-    if (item.status === 'done' && !seasons.some((season) => season.done)) {
-      // The show was checked off on a device that did not have its seasons yet.
-      edits.push(...setAllSeasonsDone(library, item, true));
-    } else {
-      const lastEditedAt = seasons
-        .map((season) => season.updatedAt)
-        .reduce((a, b) => (a > b ? a : b));
-      edits.push(...setStatus(item, isEveryDone, lastEditedAt));
-    }
+    const lastEditedAt = seasons.map(({ updatedAt }) => updatedAt).reduce((a, b) => (a > b ? a : b));
+    edits.push(...setStatus(item, isEveryDone, lastEditedAt));
   }
   return edits;
 }
