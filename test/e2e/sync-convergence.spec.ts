@@ -13,7 +13,7 @@ const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 8);
 const MAX_SETTLE_ROUNDS = 5;
 
-function launchDevice({ id, token }: TestUser): Promise<SyncDevice> {
+function launchDevice({ id, session: { token } }: TestUser): Promise<SyncDevice> {
   return SyncDevice.launch({
     userId: id,
     token,
