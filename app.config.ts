@@ -18,12 +18,14 @@ const config: ExpoConfig = {
   primaryColor: colors.light.primary,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

@@ -28,7 +28,7 @@ export function CodeInput({ value, hasError, onChange, onSubmit }: CodeInputProp
           <View
             key={index}
             className={cn(
-              'h-[60px] flex-1 items-center justify-center rounded-2xl border-[1.5px] border-secondary bg-secondary',
+              'h-[60px] flex-1 items-center justify-center rounded-xl border-[1.5px] border-secondary bg-secondary',
               index < value.length && 'border-border bg-card',
               isFocused && index === activeIndex && 'border-primary bg-card',
               hasError && 'border-destructive',
