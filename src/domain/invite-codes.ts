@@ -10,11 +10,15 @@ export function getInviteLink(code: string): string {
 /** Splits `code` into two groups for reading aloud: "K7QM 4XPD". */
 export function formatInviteCode(code: string): string {
   const groupLength = INVITE_CODE_LENGTH / 2;
-  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`.trim();
+  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`;
 }
 
-/** Reads a typed code, ignoring case, spaces and hyphens, or the code in a pasted invitation. */
-export function parseInviteCode(text: string): string {
-  const code = INVITE_LINK_PATTERN.exec(text)?.[1] ?? text;
-  return code.replace(/[\s\-–—]/g, '').toUpperCase();
+/** Returns the code of a pasted invitation or link, and any other `text` unchanged. */
+export function extractInviteCode(text: string): string {
+  return INVITE_LINK_PATTERN.exec(text)?.[1] ?? text;
+}
+
+/** Codes ignore case, spaces and hyphens. */
+export function normalizeInviteCode(text: string): string {
+  return text.replace(/[\s-]/g, '').toUpperCase();
 }

@@ -1,5 +1,6 @@
 import type { Library } from './library';
 import { EMPTY_FILTER, queryItems } from './library-query';
+import { foldText } from './normalize-text';
 import { getRecommendingPeople } from './recommenders';
 import type { Item, Person } from './records';
 
@@ -11,9 +12,7 @@ export interface PersonPicks {
   doneCount: number;
 }
 
-export function comparePeopleByName(first: Person, second: Person): number {
-  return first.name.localeCompare(second.name);
-}
+const nameCollator = new Intl.Collator();
 
 /** Returns an entry for every person, ordered by descending item count and then by name. */
 export function getPicksByPerson(library: Library): Map<string, PersonPicks> {
@@ -33,7 +32,7 @@ export function getPicksByPerson(library: Library): Map<string, PersonPicks> {
     [...picksByPerson].sort(
       ([, first], [, second]) =>
         second.items.length - first.items.length ||
-        comparePeopleByName(first.person, second.person),
+        nameCollator.compare(first.person.name, second.person.name),
     ),
   );
 }
@@ -44,4 +43,10 @@ export function getFinishedItems(items: readonly Item[]): Item[] {
   return items
     .filter((item) => item.status === 'done')
     .sort((first, second) => getDoneTime(second) - getDoneTime(first));
+}
+
+/** Matches any part of the person's name, ignoring case and accents. */
+export function filterPicksByName(picks: readonly PersonPicks[], text: string): PersonPicks[] {
+  const foldedText = foldText(text.trim());
+  return picks.filter(({ person }) => foldText(person.name).includes(foldedText));
 }

@@ -5,11 +5,17 @@ import { deleteConnection, fetchConnections, redeemInvite } from '@/api/connecti
 import { queryKeys } from '@/api/query-keys';
 import { useApi } from '@/contexts/session-context';
 import { findLinkedPerson } from '@/domain/person-edits';
+import type { Person } from '@/domain/records';
 import { useLibrary } from '@/hooks/use-library';
 
 export function useConnections() {
   const api = useApi();
-  return useQuery({ queryKey: queryKeys.connections(), queryFn: () => fetchConnections(api) });
+  return useQuery({
+    queryKey: queryKeys.connections(),
+    queryFn: () => fetchConnections(api),
+    // Live hints keep the list current, and every person card observes it.
+    refetchOnMount: false,
+  });
 }
 
 /** Also refetches the invite, because a new connection may have used it. */
@@ -50,4 +56,10 @@ export function useGetUserName(): (user: { userId: string; displayName: string }
     ({ userId, displayName }) => findLinkedPerson(people, userId)?.name ?? displayName,
     [people],
   );
+}
+
+/** False once the linked connection is known to be removed. Offline, the link itself decides. */
+export function useIsConnected({ connectionUserId }: Person): boolean {
+  const { data: connections } = useConnections();
+  return connections?.some(({ userId }) => userId === connectionUserId) ?? connectionUserId !== null;
 }

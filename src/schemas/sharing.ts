@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { z } from 'zod/mini';
 
-import { INVITE_CODE_LENGTH, parseInviteCode } from '@/domain/invite-codes';
+import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@/domain/invite-codes';
 import { LIMITS } from '@/domain/limits';
 import { createOptionalText } from '@/schemas/text';
 
@@ -19,6 +19,6 @@ export function createRedeemSchema() {
   return z.object({
     code: z
       .string()
-      .check(z.overwrite(parseInviteCode), z.length(INVITE_CODE_LENGTH, lengthMessage)),
+      .check(z.overwrite(normalizeInviteCode), z.length(INVITE_CODE_LENGTH, lengthMessage)),
   });
 }

@@ -1,0 +1,56 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
+
+import { ScreenScrollView } from '@/components/common/screen-scroll-view';
+import { ConnectionList } from '@/components/sharing/connection-list';
+import { InviteCard } from '@/components/sharing/invite-card';
+import { InviteIntroCard } from '@/components/sharing/invite-intro-card';
+import { LoadError } from '@/components/sharing/load-error';
+import { Notice } from '@/components/sharing/notice';
+import { RedeemForm } from '@/components/sharing/redeem-form';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useUser } from '@/contexts/session-context';
+import { useConnections, useRefreshConnections } from '@/hooks/use-connections';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useIsOffline } from '@/hooks/use-sync-status';
+
+interface ConnectionsViewProps {
+  /** The code of the invite link that opened the app. */
+  linkCode: string | undefined;
+  onConnected: () => void;
+}
+
+export function ConnectionsView({ linkCode, onConnected }: ConnectionsViewProps) {
+  const { t } = useTranslation(['sharing', 'common']);
+  const { displayName } = useUser();
+  const isOffline = useIsOffline();
+  const { data: connections, error } = useConnections();
+  const refreshConnections = useRefreshConnections();
+  const refreshProps = usePullToRefresh(refreshConnections);
+
+  if (!connections && error) {
+    return (
+      <ScreenScrollView>
+        <LoadError subject="connections" error={error} onRetry={refreshConnections} />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+      {isOffline && <Notice icon={CloudOff} title={t('common:offline')} message={t('connections.offlineMessage')} />}
+      {displayName ? <InviteCard /> : <InviteIntroCard />}
+      <RedeemForm key={linkCode} initialCode={linkCode} onConnected={onConnected} />
+      <ConnectionList connections={connections} />
+      <View className="flex-row items-center justify-center gap-2">
+        <Icon icon={Lock} color="muted-foreground" size={14} />
+        <Text variant="metadata" className="shrink">
+          {t('connections.privacy')}
+        </Text>
+      </View>
+    </ScreenScrollView>
+  );
+}
