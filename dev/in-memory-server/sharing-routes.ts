@@ -1,5 +1,5 @@
 import type { Connection, Invite } from '@/api/connections';
-import type { InboxEntry, InboxEntryState, InboxPage, UpdatedInboxEntry } from '@/api/inbox';
+import type { InboxEntry, InboxEntryState, InboxPage } from '@/api/inbox';
 import type { PushSettings } from '@/api/push';
 import type { SendRequest, SendResult } from '@/api/sends';
 import { createItem } from '@/domain/items';
@@ -50,7 +50,10 @@ export function addConnection(account: ServerAccount, other: ServerAccount): Con
   return connection;
 }
 
-export function deliverEntry(account: ServerAccount, fields: Pick<InboxEntry, 'payload'> & Partial<InboxEntry>): InboxEntry {
+export function deliverEntry(
+  account: ServerAccount,
+  fields: Pick<InboxEntry, 'payload'> & Partial<InboxEntry>,
+): InboxEntry {
   const entry: InboxEntry = {
     id: createId(),
     kind: 'recommendation',
@@ -61,6 +64,8 @@ export function deliverEntry(account: ServerAccount, fields: Pick<InboxEntry, 'p
     state: 'unread',
     sentAt: new Date().toISOString(),
     itemId: null,
+    isDuplicate: false,
+    recommenderNoteId: null,
     ...fields,
   };
   getSharingState(account).entries.unshift(entry);
@@ -82,7 +87,7 @@ function addConnectionRoutes(server: InMemoryServer): void {
     const owner = [...server.accounts.values()].find((candidate) =>
       getSharingState(candidate).invites.some(({ code }) => code === body.code),
     );
-    if (!owner) throw new HttpError(404, 'invalid_invite_code');
+    if (!owner) throw new HttpError(400, 'invalid_invite_code');
     return addConnection(account, owner);
   });
   server.addRoute('GET', '/connections', ({ account }) => ({
@@ -100,7 +105,10 @@ function addInboxRoutes(server: InMemoryServer): void {
     const visibleEntries = entries.filter(({ state }) => state !== 'dismissed');
     const start = Number(query.cursor ?? 0);
     const end = start + inboxPageSize;
-    return { entries: visibleEntries.slice(start, end), nextCursor: end < visibleEntries.length ? String(end) : null };
+    return {
+      entries: visibleEntries.slice(start, end),
+      nextCursor: end < visibleEntries.length ? String(end) : null,
+    };
   });
   server.addRoute('GET', '/inbox/unread-count', ({ account }) => ({
     count: getSharingState(account).entries.filter(({ state }) => state === 'unread').length,
@@ -110,17 +118,21 @@ function addInboxRoutes(server: InMemoryServer): void {
       if (entry.state === 'unread' && body.ids.includes(entry.id)) entry.state = 'read';
     }
   });
-  server.addRoute<{ state: InboxEntryState }>('PATCH', '/inbox/{id}', ({ account, params, body }): UpdatedInboxEntry => {
-    const entry = getSharingState(account).entries.find(({ id }) => id === params.id);
-    if (!entry) throw new HttpError(404, 'not_found');
-    entry.state = body.state;
-    if (body.state === 'accepted') {
-      entry.itemId = createId();
-      const draft = { ...entry.payload, id: entry.itemId, reason: entry.message };
-      account.applyEdits(createItem(createEmptyLibrary(account.user.id), draft));
-    }
-    return { ...entry, isDuplicate: false };
-  });
+  server.addRoute<{ state: InboxEntryState }>(
+    'PATCH',
+    '/inbox/{id}',
+    ({ account, params, body }): InboxEntry => {
+      const entry = getSharingState(account).entries.find(({ id }) => id === params.id);
+      if (!entry) throw new HttpError(404, 'not_found');
+      entry.state = body.state;
+      if (body.state === 'accepted') {
+        entry.itemId = createId();
+        const draft = { ...entry.payload, id: entry.itemId, reason: entry.message };
+        account.applyEdits(createItem(createEmptyLibrary(account.user.id), draft));
+      }
+      return entry;
+    },
+  );
 }
 
 export function addSharingRoutes(server: InMemoryServer): void {

@@ -1,20 +1,14 @@
 import type { ApiClient } from './client';
+import type { components } from './generated/schema';
 
-export interface Invite {
-  code: string;
-  expiresAt: string;
-}
+type Schemas = components['schemas'];
 
-export interface Connection {
-  id: string;
-  userId: string;
-  displayName: string;
-  createdAt: string;
-}
+export type Invite = Schemas['Invite'];
+export type Connection = Schemas['Connection'];
 
 /** Returns the newest invite that is neither used nor expired, or null. */
 export async function fetchCurrentInvite(api: ApiClient): Promise<Invite | null> {
-  return (await api.get<{ invite: Invite | null }>('/invites/current')).data.invite;
+  return (await api.get<Schemas['CurrentInvite']>('/invites/current')).data.invite;
 }
 
 export async function createInvite(api: ApiClient): Promise<Invite> {
@@ -26,7 +20,7 @@ export async function redeemInvite(api: ApiClient, code: string): Promise<Connec
 }
 
 export async function fetchConnections(api: ApiClient): Promise<Connection[]> {
-  return (await api.get<{ connections: Connection[] }>('/connections')).data.connections;
+  return (await api.get<Schemas['ConnectionList']>('/connections')).data.connections;
 }
 
 export async function deleteConnection(api: ApiClient, connectionId: string): Promise<void> {

@@ -1,23 +1,12 @@
-import type { Verdict } from '@/domain/records';
-import type { SendPayload } from '@/domain/send-payload';
-
 import type { ApiClient } from './client';
+import type { components } from './generated/schema';
 
-export interface SendRequest {
-  id: string;
-  recipientIds: string[];
-  kind: 'recommendation' | 'thanks';
-  verdict?: Verdict;
-  payload: SendPayload;
-  message?: string | null;
-}
+type Schemas = components['schemas'];
 
-export interface SendResult {
-  recipientId: string;
-  status: 'delivered' | 'not_connected';
-}
+export type SendRequest = Schemas['SendRequest'];
+export type SendResult = Schemas['SendResult'];
 
 /** `request.id` is the idempotency key: a retry with the same id is delivered once. */
 export async function createSend(api: ApiClient, request: SendRequest): Promise<SendResult[]> {
-  return (await api.post<{ results: SendResult[] }>('/sends', request)).data.results;
+  return (await api.post<Schemas['SendResults']>('/sends', request)).data.results;
 }

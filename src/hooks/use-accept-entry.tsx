@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { setEntryState, type InboxEntry, type UpdatedInboxEntry } from '@/api/inbox';
+import { setEntryState, type InboxEntry } from '@/api/inbox';
 import { SaveSheet } from '@/components/capture/save-sheet';
 import { useApi } from '@/contexts/session-context';
 import { useSheets } from '@/contexts/sheet-context';
@@ -30,11 +30,13 @@ export function useAcceptEntry({ id, payload }: InboxEntry) {
   const refreshInbox = useRefreshInbox();
   const runWithPremium = usePremiumGate();
 
-  function showSavedItem({ itemId, isDuplicate }: UpdatedInboxEntry): void {
+  function showSavedItem({ itemId, isDuplicate, recommenderNoteId }: InboxEntry): void {
     const { title } = payload;
     const item = itemId ? getItem(getLibrary(), itemId) : undefined;
     if (!item) {
       showToast({ message: t('inbox.acceptedUnsynced', { title }) });
+    } else if (recommenderNoteId) {
+      showSheet(<SaveSheet itemId={item.id} noteId={recommenderNoteId} />);
     } else if (isDuplicate) {
       const openItem = () => navigation.navigate('ItemDetail', { itemId: item.id });
       showToast({

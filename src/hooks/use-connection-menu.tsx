@@ -48,7 +48,10 @@ export function useConnectionMenu(connection: Connection, name: string): () => v
       destructiveIcon: UserMinus,
     });
     if (!isConfirmed) return;
-    const message = await deleteConnection(connection.id).then(() => t('connections.removed', { name }), getErrorMessage);
+    const message = await deleteConnection(connection.id).then(
+      () => t('connections.removed', { name }),
+      getErrorMessage,
+    );
     showToast({ message });
   }
 
@@ -57,9 +60,22 @@ export function useConnectionMenu(connection: Connection, name: string): () => v
       <ActionSheet
         title={name}
         actions={[
-          linkedPerson !== undefined && { label: t('connections.showPicks'), icon: LibraryBig, onPress: () => navigation.navigate('Person', { personId: linkedPerson.id }) },
-          people.size > 0 && { label: t(linkedPerson ? 'connections.relink' : 'connections.link'), icon: Link2, onPress: showLinkSheet },
-          { label: t('connections.remove'), icon: UserMinus, isDestructive: true, onPress: () => void confirmRemoval() },
+          linkedPerson !== undefined && {
+            label: t('connections.showPicks'),
+            icon: LibraryBig,
+            onPress: () => navigation.navigate('Person', { personId: linkedPerson.id }),
+          },
+          people.size > 0 && {
+            label: t(linkedPerson ? 'connections.relink' : 'connections.link'),
+            icon: Link2,
+            onPress: showLinkSheet,
+          },
+          {
+            label: t('connections.remove'),
+            icon: UserMinus,
+            isDestructive: true,
+            onPress: () => void confirmRemoval(),
+          },
         ]}
       />,
     );

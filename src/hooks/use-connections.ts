@@ -61,5 +61,7 @@ export function useGetUserName(): (user: { userId: string; displayName: string }
 /** False once the linked connection is known to be removed. Offline, the link itself decides. */
 export function useIsConnected({ connectionUserId }: Person): boolean {
   const { data: connections } = useConnections();
-  return connections?.some(({ userId }) => userId === connectionUserId) ?? connectionUserId !== null;
+  return (
+    connections?.some(({ userId }) => userId === connectionUserId) ?? connectionUserId !== null
+  );
 }

@@ -46,13 +46,22 @@ export function usePersonMenu({ person, items }: PersonPicks): () => void {
 
   function showRenameSheet(): void {
     showSheet(
-      <NameSheet title={t('rename.title', { name })} label={t('nameLabel')} initialName={name} maxLength={LIMITS.personName} onSubmit={saveName} />,
+      <NameSheet
+        title={t('rename.title', { name })}
+        label={t('nameLabel')}
+        initialName={name}
+        maxLength={LIMITS.personName}
+        onSubmit={saveName}
+      />,
     );
   }
 
   function mergeInto(target: Person): void {
     navigation.dispatch(StackActions.replace('Person', { personId: target.id }));
-    applyUndoableEdits(mergePeople(getLibrary(), person, target), t('merge.done', { source: name, target: target.name }));
+    applyUndoableEdits(
+      mergePeople(getLibrary(), person, target),
+      t('merge.done', { source: name, target: target.name }),
+    );
   }
 
   function showMergeSheet(): void {
@@ -61,7 +70,12 @@ export function usePersonMenu({ person, items }: PersonPicks): () => void {
       return showToast({ message: t('merge.locked', { name }) });
     }
     showSheet(
-      <PersonOptionSheet title={t('merge.title', { name })} message={t('merge.message')} excludedPersonId={id} onSelect={mergeInto} />,
+      <PersonOptionSheet
+        title={t('merge.title', { name })}
+        message={t('merge.message')}
+        excludedPersonId={id}
+        onSelect={mergeInto}
+      />,
     );
   }
 
@@ -84,10 +98,27 @@ export function usePersonMenu({ person, items }: PersonPicks): () => void {
         actions={[
           { label: t('common:actions.rename'), icon: Pencil, onPress: showRenameSheet },
           isConnected
-            ? { label: t('link.unlinkAction'), icon: Link2Off, onPress: () => applyUndoableEdits([unlinkPerson(id)], t('link.unlinked', { name })) }
-            : { label: t('link.action'), icon: Link2, onPress: () => showSheet(<LinkConnectionSheet person={person} />) },
-          getLibrary().people.size > 1 && { label: t('merge.action'), icon: Merge, onPress: showMergeSheet },
-          { label: t('delete.action'), icon: Trash2, isDestructive: true, onPress: () => void confirmDeletion() },
+            ? {
+                label: t('link.unlinkAction'),
+                icon: Link2Off,
+                onPress: () => applyUndoableEdits([unlinkPerson(id)], t('link.unlinked', { name })),
+              }
+            : {
+                label: t('link.action'),
+                icon: Link2,
+                onPress: () => showSheet(<LinkConnectionSheet person={person} />),
+              },
+          getLibrary().people.size > 1 && {
+            label: t('merge.action'),
+            icon: Merge,
+            onPress: showMergeSheet,
+          },
+          {
+            label: t('delete.action'),
+            icon: Trash2,
+            isDestructive: true,
+            onPress: () => void confirmDeletion(),
+          },
         ]}
       />,
     );

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 
 /** Returns the props that run `refresh` on a pull, with a spinner until it settles. */
-export function usePullToRefresh(refresh: () => Promise<unknown>): { refreshing: boolean; onRefresh: () => void } {
+export function usePullToRefresh(refresh: () => Promise<unknown>): {
+  refreshing: boolean;
+  onRefresh: () => void;
+} {
   const [refreshing, setRefreshing] = useState(false);
   return {
     refreshing,

@@ -49,7 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             onPress={() => {
               // Lists listen for this event to scroll to the top.
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(name);
+              navigation.navigate(name, undefined, { merge: true });
             }}
           />
         );

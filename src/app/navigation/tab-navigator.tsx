@@ -7,17 +7,22 @@ import { TabBar } from '@/app/navigation/tab-bar';
 import { PeopleScreen } from '@/app/people/people-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { InboxScreen } from '@/app/sharing/inbox-screen';
+import { useUnreadCount } from '@/hooks/use-inbox';
+import { useSharingUpdates } from '@/hooks/use-sharing-updates';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  const unreadCount = useUnreadCount();
+  useSharingUpdates();
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: unreadCount }} />
       <Tab.Screen name="People" component={PeopleScreen} />
       <Tab.Screen name="Lists" component={ListsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -41,9 +41,17 @@ export function PeopleScreen({ route }: ScreenProps<'People'>) {
         }
       />
       <View className="px-4 pb-3">
-        <SegmentedControl options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))} value={segment} onChange={showSegment} />
+        <SegmentedControl
+          options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={showSegment}
+        />
       </View>
-      {segment === 'recommenders' ? <RecommenderList /> : <ConnectionsView linkCode={linkCode} onConnected={() => showSegment('connections')} />}
+      {segment === 'recommenders' ? (
+        <RecommenderList />
+      ) : (
+        <ConnectionsView linkCode={linkCode} onConnected={() => showSegment('connections')} />
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,11 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
       ) : (
         <>
           <ScreenHeader title={t('title')} left={<BackButton />} />
-          <EmptyState icon={UserX} title={t('person.missingTitle')} message={t('person.missingMessage')} />
+          <EmptyState
+            icon={UserX}
+            title={t('person.missingTitle')}
+            message={t('person.missingMessage')}
+          />
         </>
       )}
     </Screen>

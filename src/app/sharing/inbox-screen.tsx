@@ -24,7 +24,14 @@ import { GUTTER } from '@/lib/theme';
 
 export function InboxScreen() {
   const { t } = useTranslation(['sharing', 'common']);
-  const { data: entries, error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = useInbox();
+  const {
+    data: entries,
+    error,
+    hasNextPage,
+    isFetching,
+    isFetchingNextPage,
+    fetchNextPage,
+  } = useInbox();
   const isOffline = useIsOffline() || isOfflineError(error);
   const newEntryIds = useMarkEntriesRead(entries);
   const refreshInbox = useRefreshInbox();
@@ -41,7 +48,9 @@ export function InboxScreen() {
   function renderFooter(): ReactElement | null {
     if (isFetchingNextPage) return <InboxSkeleton cardCount={1} />;
     if (!hasNextPage) return null;
-    return <Button variant="outline" label={t('inbox.loadMore')} onPress={() => void fetchNextPage()} />;
+    return (
+      <Button variant="outline" label={t('inbox.loadMore')} onPress={() => void fetchNextPage()} />
+    );
   }
 
   return (

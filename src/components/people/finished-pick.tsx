@@ -12,7 +12,9 @@ import { formatTimeAgo } from '@/lib/format';
 export function FinishedPick({ item }: { item: Item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const doneText = [t(`doneState.${item.category}`), item.doneAt && formatTimeAgo(item.doneAt)].filter(Boolean).join(' ');
+  const doneText = [t(`doneState.${item.category}`), item.doneAt && formatTimeAgo(item.doneAt)]
+    .filter(Boolean)
+    .join(' ');
   const verdictText = item.verdict && t(`verdicts.${item.verdict}`);
 
   return (

@@ -38,7 +38,9 @@ export function PersonCard({ picks: { person, items, doneCount }, trackRecord }:
 
   return (
     <PressableCard
-      label={[person.name, counts, record, isConnected && t('connected')].filter(Boolean).join(', ')}
+      label={[person.name, counts, record, isConnected && t('connected')]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('Person', { personId: person.id })}
       className="flex-row items-center gap-3"
     >
@@ -53,8 +55,16 @@ export function PersonCard({ picks: { person, items, doneCount }, trackRecord }:
         <Text variant="metadata">{counts}</Text>
         {record && (
           <View className="flex-row items-center gap-1">
-            <Icon icon={Heart} color={hasLovedPicks ? 'primary' : 'muted-foreground'} size={12} isFilled={hasLovedPicks} />
-            <Text variant="metadataStrong" className={cn('shrink', hasLovedPicks ? 'text-primary' : 'text-muted-foreground')}>
+            <Icon
+              icon={Heart}
+              color={hasLovedPicks ? 'primary' : 'muted-foreground'}
+              size={12}
+              isFilled={hasLovedPicks}
+            />
+            <Text
+              variant="metadataStrong"
+              className={cn('shrink', hasLovedPicks ? 'text-primary' : 'text-muted-foreground')}
+            >
               {record}
             </Text>
           </View>

@@ -25,19 +25,32 @@ interface PersonOptionSheetProps {
 }
 
 /** A single choice among the existing people. Selecting one closes the sheet. */
-export function PersonOptionSheet({ title, message, selectedPersonId, excludedPersonId, onSelect }: PersonOptionSheetProps) {
+export function PersonOptionSheet({
+  title,
+  message,
+  selectedPersonId,
+  excludedPersonId,
+  onSelect,
+}: PersonOptionSheetProps) {
   const { t } = useTranslation('people');
   const { closeSheet } = useCurrentSheet();
   const { picksByPerson } = usePersonPicks();
   const [filterText, setFilterText] = useState('');
-  const candidates = [...picksByPerson.values()].filter(({ person }) => person.id !== excludedPersonId);
+  const candidates = [...picksByPerson.values()].filter(
+    ({ person }) => person.id !== excludedPersonId,
+  );
   const matches = filterPicksByName(candidates, filterText);
 
   return (
     <>
       <SheetTitle title={title} message={message} />
       {candidates.length > MAX_VISIBLE_COUNT && (
-        <SearchField label={t('filter.label')} placeholder={t('filter.label')} value={filterText} onChangeText={setFilterText} />
+        <SearchField
+          label={t('filter.label')}
+          placeholder={t('filter.label')}
+          value={filterText}
+          onChangeText={setFilterText}
+        />
       )}
       <View role="radiogroup">
         {matches.slice(0, MAX_VISIBLE_COUNT).map(({ person, items }) => (
@@ -58,7 +71,9 @@ export function PersonOptionSheet({ title, message, selectedPersonId, excludedPe
       </View>
       {matches.length === 0 && <Text variant="metadata">{t('filter.noMatchTitle')}</Text>}
       {matches.length > MAX_VISIBLE_COUNT && (
-        <Text variant="metadata">{t('filter.moreCount', { count: matches.length - MAX_VISIBLE_COUNT })}</Text>
+        <Text variant="metadata">
+          {t('filter.moreCount', { count: matches.length - MAX_VISIBLE_COUNT })}
+        </Text>
       )}
     </>
   );

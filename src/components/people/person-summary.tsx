@@ -17,13 +17,23 @@ interface PersonSummaryProps {
   trackRecord: TrackRecord | undefined;
 }
 
-export function PersonSummary({ picks: { person, items, doneCount }, trackRecord }: PersonSummaryProps) {
+export function PersonSummary({
+  picks: { person, items, doneCount },
+  trackRecord,
+}: PersonSummaryProps) {
   const { t } = useTranslation('people');
   const isConnected = useIsConnected(person);
   const stats = [
     { label: t('person.stats.toTry'), value: formatNumber(items.length - doneCount) },
     { label: t('person.stats.done'), value: formatNumber(doneCount) },
-    ...(trackRecord ? [{ label: t('person.stats.loved'), value: t('person.stats.lovedShare', { ...trackRecord }) }] : []),
+    ...(trackRecord
+      ? [
+          {
+            label: t('person.stats.loved'),
+            value: t('person.stats.lovedShare', { ...trackRecord }),
+          },
+        ]
+      : []),
   ];
 
   return (
@@ -43,7 +53,12 @@ export function PersonSummary({ picks: { person, items, doneCount }, trackRecord
       {items.length > 0 && (
         <Card className="flex-row px-0 py-3">
           {stats.map(({ label, value }, index) => (
-            <View key={label} accessible aria-label={`${label}: ${value}`} className={cn('flex-1 items-center px-1', index > 0 && 'border-l border-border')}>
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${value}`}
+              className={cn('flex-1 items-center px-1', index > 0 && 'border-l border-border')}
+            >
               <Text variant="section" className="text-center">
                 {value}
               </Text>

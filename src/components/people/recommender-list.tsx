@@ -41,7 +41,13 @@ export function RecommenderList() {
   return (
     <>
       {(picksByPerson.size >= MIN_FILTERABLE_COUNT || filterText !== '') && (
-        <SearchField className="px-4 pb-3" label={t('filter.label')} placeholder={t('filter.label')} value={filterText} onChangeText={setFilterText} />
+        <SearchField
+          className="px-4 pb-3"
+          label={t('filter.label')}
+          placeholder={t('filter.label')}
+          value={filterText}
+          onChangeText={setFilterText}
+        />
       )}
       <FlashList
         data={filterPicksByName([...picksByPerson.values()], filterText)}

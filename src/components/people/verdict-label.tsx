@@ -12,8 +12,16 @@ export function VerdictLabel({ verdict }: { verdict: Verdict }) {
   const isLoved = verdict === 'loved';
   return (
     <View className="flex-row items-center gap-1">
-      <Icon icon={VERDICT_ICONS[verdict]} color={isLoved ? 'primary' : 'muted-foreground'} size={13} isFilled={isLoved} />
-      <Text variant="metadataStrong" className={cn('shrink', isLoved ? 'text-primary' : 'text-muted-foreground')}>
+      <Icon
+        icon={VERDICT_ICONS[verdict]}
+        color={isLoved ? 'primary' : 'muted-foreground'}
+        size={13}
+        isFilled={isLoved}
+      />
+      <Text
+        variant="metadataStrong"
+        className={cn('shrink', isLoved ? 'text-primary' : 'text-muted-foreground')}
+      >
         {t(`verdicts.${verdict}`)}
       </Text>
     </View>

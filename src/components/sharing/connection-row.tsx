@@ -19,8 +19,19 @@ export function ConnectionRow({ connection }: { connection: Connection }) {
       className="py-2.5"
       leading={<Avatar name={name} size={36} />}
       title={name}
-      subtitle={joinMetadata([name !== connection.displayName && connection.displayName, t('connections.since', { date })])}
-      trailing={<IconButton variant="plain" icon={Ellipsis} label={t('connections.menu', { name })} className="-mr-2" onPress={showMenu} />}
+      subtitle={joinMetadata([
+        name !== connection.displayName && connection.displayName,
+        t('connections.since', { date }),
+      ])}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon={Ellipsis}
+          label={t('connections.menu', { name })}
+          className="-mr-2"
+          onPress={showMenu}
+        />
+      }
     />
   );
 }

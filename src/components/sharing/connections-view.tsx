@@ -41,7 +41,13 @@ export function ConnectionsView({ linkCode, onConnected }: ConnectionsViewProps)
 
   return (
     <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-      {isOffline && <Notice icon={CloudOff} title={t('common:offline')} message={t('connections.offlineMessage')} />}
+      {isOffline && (
+        <Notice
+          icon={CloudOff}
+          title={t('common:offline')}
+          message={t('connections.offlineMessage')}
+        />
+      )}
       {displayName ? <InviteCard /> : <InviteIntroCard />}
       <RedeemForm key={linkCode} initialCode={linkCode} onConnected={onConnected} />
       <ConnectionList connections={connections} />

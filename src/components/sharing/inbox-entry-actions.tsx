@@ -32,7 +32,12 @@ export function InboxEntryActions({ entry }: { entry: InboxEntry }) {
         <Text variant="metadataStrong" className="flex-1 text-success">
           {t('inbox.saved')}
         </Text>
-        <Button variant="link" label={t('inbox.open')} aria-label={t('inbox.openLabel', { title })} onPress={() => navigation.navigate('ItemDetail', { itemId: savedItem.id })} />
+        <Button
+          variant="link"
+          label={t('inbox.open')}
+          aria-label={t('inbox.openLabel', { title })}
+          onPress={() => navigation.navigate('ItemDetail', { itemId: savedItem.id })}
+        />
       </View>
     );
   }
@@ -40,7 +45,14 @@ export function InboxEntryActions({ entry }: { entry: InboxEntry }) {
   const acceptLabel = t('inbox.acceptLabel', { title });
   return (
     <View className="flex-row gap-2">
-      <Button variant="outline" label={t('inbox.dismiss')} aria-label={t('inbox.dismissLabel', { title })} className="flex-1" disabled={isAccepting} onPress={() => dismissEntry(entry)} />
+      <Button
+        variant="outline"
+        label={t('inbox.dismiss')}
+        aria-label={t('inbox.dismissLabel', { title })}
+        className="flex-1"
+        disabled={isAccepting}
+        onPress={() => dismissEntry(entry)}
+      />
       {entry.kind === 'recommendation' && (
         <Button
           icon={isLocked ? Lock : undefined}

@@ -34,7 +34,14 @@ export function InboxEntryHeader({ entry, isNew }: InboxEntryHeaderProps) {
         {kind === 'thanks' ? t('inbox.thanked') : t(`inbox.sent.${payload.category}`)}
       </Text>
       <Text variant="metadata">{formatEntryAge(sentAt)}</Text>
-      {isNew && <View accessible role="img" aria-label={t('inbox.new')} className="h-2 w-2 rounded-full bg-primary" />}
+      {isNew && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('inbox.new')}
+          className="h-2 w-2 rounded-full bg-primary"
+        />
+      )}
     </View>
   );
 }

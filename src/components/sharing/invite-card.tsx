@@ -30,7 +30,9 @@ export function InviteCard() {
   }
 
   function shareCode(code: string): Promise<void> {
-    return sharing.shareText(t('invite.shareText', { link: getInviteLink(code), code: formatInviteCode(code) }));
+    return sharing.shareText(
+      t('invite.shareText', { link: getInviteLink(code), code: formatInviteCode(code) }),
+    );
   }
 
   function renewCode(): void {
@@ -50,16 +52,41 @@ export function InviteCard() {
           <Text role="alert" variant="small" className="text-center text-muted-foreground">
             {getErrorMessage(error)}
           </Text>
-          <Button variant="outline" icon={RotateCw} label={t('common:actions.retry')} onPress={() => void refetch()} />
+          <Button
+            variant="outline"
+            icon={RotateCw}
+            label={t('common:actions.retry')}
+            onPress={() => void refetch()}
+          />
         </>
       ) : (
         <>
           <InviteCode invite={invite} />
           <View className="flex-row gap-2">
-            <Button variant="outline" icon={Copy} label={t('invite.copy')} className="flex-1" disabled={!invite} onPress={() => invite && void copyCode(invite.code)} />
-            <Button icon={Share} label={t('invite.share')} className="flex-1" disabled={!invite} onPress={() => invite && void shareCode(invite.code)} />
+            <Button
+              variant="outline"
+              icon={Copy}
+              label={t('invite.copy')}
+              className="flex-1"
+              disabled={!invite}
+              onPress={() => invite && void copyCode(invite.code)}
+            />
+            <Button
+              icon={Share}
+              label={t('invite.share')}
+              className="flex-1"
+              disabled={!invite}
+              onPress={() => invite && void shareCode(invite.code)}
+            />
           </View>
-          <IconButton variant="plain" icon={RotateCw} label={t('invite.renew')} className="absolute right-1 top-1.5" disabled={!invite || isCreating} onPress={renewCode} />
+          <IconButton
+            variant="plain"
+            icon={RotateCw}
+            label={t('invite.renew')}
+            className="absolute right-1 top-1.5"
+            disabled={!invite || isCreating}
+            onPress={renewCode}
+          />
         </>
       )}
     </Card>

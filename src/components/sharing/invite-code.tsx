@@ -14,7 +14,12 @@ export function InviteCode({ invite }: { invite: Invite | undefined }) {
   const { t } = useTranslation(['sharing', 'common']);
   if (!invite) {
     return (
-      <View accessible role="progressbar" aria-label={t('common:loading')} className="items-center gap-1">
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common:loading')}
+        className="items-center gap-1"
+      >
         <Skeleton className="my-1 h-9 w-52" />
         <Skeleton className="my-0.5 h-3.5 w-44" />
       </View>

@@ -22,7 +22,11 @@ export function InviteIntroCard() {
           {t('invite.introMessage')}
         </Text>
       </View>
-      <Button icon={Ticket} label={t('invite.create')} onPress={() => showSheet(<DisplayNameSheet />)} />
+      <Button
+        icon={Ticket}
+        label={t('invite.create')}
+        onPress={() => showSheet(<DisplayNameSheet />)}
+      />
     </Card>
   );
 }

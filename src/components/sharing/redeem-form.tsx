@@ -57,7 +57,11 @@ export function RedeemForm({ initialCode = '', onConnected }: RedeemFormProps) {
 
   return (
     <View className="gap-2">
-      {initialCode !== '' && <Text variant="label" className="px-1 pt-2">{t('redeem.invited')}</Text>}
+      {initialCode !== '' && (
+        <Text variant="label" className="px-1 pt-2">
+          {t('redeem.invited')}
+        </Text>
+      )}
       <View className="flex-row gap-2">
         <TextField
           isLabelHidden
@@ -74,7 +78,12 @@ export function RedeemForm({ initialCode = '', onConnected }: RedeemFormProps) {
           returnKeyType="go"
           onSubmitEditing={() => void submitCode()}
         />
-        <Button variant={value ? 'primary' : 'outline'} label={t('redeem.submit')} isLoading={isPending} onPress={() => void submitCode()} />
+        <Button
+          variant={value ? 'primary' : 'outline'}
+          label={t('redeem.submit')}
+          isLoading={isPending}
+          onPress={() => void submitCode()}
+        />
       </View>
       {error && (
         <Text role="alert" variant="metadata" className="px-1 text-destructive">
