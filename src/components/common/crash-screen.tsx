@@ -1,6 +1,4 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -10,9 +8,6 @@ import { Button } from '@/components/ui/button';
 
 export function CrashScreen({ onRecover }: { onRecover: () => void }) {
   const { t } = useTranslation('settings');
-
-  // An error during launch precedes the screen that would hide the splash screen.
-  useEffect(() => hideSplashScreen(), []);
 
   return (
     <Screen>
