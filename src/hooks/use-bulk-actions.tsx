@@ -8,7 +8,7 @@ import { addRecommenderToItems, moveItems, setItemsDone } from '@/domain/bulk-ed
 import type { RecordEdit } from '@/domain/edits';
 import { isItemLocked } from '@/domain/entitlements';
 import { deleteItems } from '@/domain/items';
-import { findOrCreatePerson } from '@/domain/people';
+import { resolvePersonSelection, type PersonSelection } from '@/domain/person-selection';
 import type { Item } from '@/domain/records';
 import { useGetLibrary } from '@/hooks/use-library';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
@@ -31,8 +31,10 @@ export function useBulkActions(items: readonly Item[], onApplied: () => void) {
     onApplied();
   }
 
-  function addRecommenderByName(name: string): void {
-    const { personId, edits } = findOrCreatePerson(getLibrary(), name, createId());
+  function creditPerson(person: PersonSelection): void {
+    const { personId, edits } = resolvePersonSelection(getLibrary(), person, createId());
+    if (!personId) return;
+    const name = getLibrary().people.get(personId)?.name ?? person.typedName;
     commitEdits(
       [...edits, ...addRecommenderToItems(getLibrary(), editableItems, personId, createId)],
       t('selection.credited', { count, name }),
@@ -60,7 +62,7 @@ export function useBulkActions(items: readonly Item[], onApplied: () => void) {
         />,
       ),
     chooseRecommender: () =>
-      showSheet(<BulkRecommenderSheet itemCount={count} onSubmit={addRecommenderByName} />),
+      showSheet(<BulkRecommenderSheet itemCount={count} onSubmit={creditPerson} />),
     deleteSelected: () =>
       commitEdits(
         deleteItems(

@@ -1,5 +1,21 @@
-import { Screen } from '@/components/common/screen';
+import { useTranslation } from 'react-i18next';
 
-export function EditItemScreen() {
-  return <Screen />;
+import type { ScreenProps } from '@/app/navigation/routes';
+import { BackButton } from '@/components/common/back-button';
+import { Screen } from '@/components/common/screen';
+import { ScreenHeader } from '@/components/common/screen-header';
+import { ItemForm } from '@/components/item/item-form';
+import { MissingItem } from '@/components/item/missing-item';
+import { useItem } from '@/hooks/use-library';
+
+export function EditItemScreen({ route }: ScreenProps<'EditItem'>) {
+  const { t } = useTranslation();
+  const item = useItem(route.params.itemId);
+  if (!item) return <MissingItem />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('actions.edit')} left={<BackButton />} />
+      <ItemForm item={item} />
+    </Screen>
+  );
 }

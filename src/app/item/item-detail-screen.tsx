@@ -1,5 +1,48 @@
-import { Screen } from '@/components/common/screen';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function ItemDetailScreen() {
-  return <Screen />;
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Screen } from '@/components/common/screen';
+import { ItemHeader } from '@/components/item/item-header';
+import { HERO_HEIGHT, ItemHero } from '@/components/item/item-hero';
+import { ItemMenu } from '@/components/item/item-menu';
+import { ItemPanel } from '@/components/item/item-panel';
+import { MissingItem } from '@/components/item/missing-item';
+import { useSheets } from '@/contexts/sheet-context';
+import { useItem } from '@/hooks/use-library';
+import { GUTTER } from '@/lib/theme';
+
+/** The scroll offset at which the panel's rating badge reaches the header. */
+const OPAQUE_HEADER_OFFSET = HERO_HEIGHT - 116;
+
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { showSheet } = useSheets();
+  const item = useItem(route.params.itemId);
+  const [isScrolled, setIsScrolled] = useState(false);
+  // After Delete the screen is no longer focused, but still visible while it slides away.
+  if (!item) return isFocused ? <MissingItem /> : <Screen />;
+
+  return (
+    <View className="flex-1 bg-background">
+      <ItemHeader
+        title={item.title}
+        isOpaque={isScrolled}
+        onOpenMenu={() => showSheet(<ItemMenu item={item} />)}
+      />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+      >
+        <ItemHero item={item} />
+        <ItemPanel item={item} />
+      </ScrollView>
+    </View>
+  );
 }

@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { className: 'bg-primary', color: 'primary-foreground' },
   outline: { className: 'border border-border bg-card', color: 'foreground' },
   soft: { className: 'bg-primary-soft', color: 'primary' },
+  success: { className: 'bg-success', color: 'card' },
   destructive: { className: 'bg-destructive', color: 'primary-foreground' },
   link: { className: 'min-w-11 px-1', color: 'primary' },
   quiet: { className: '', color: 'muted-foreground' },

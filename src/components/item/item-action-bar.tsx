@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapIcon from 'lucide-react-native/icons/map';
+import Play from 'lucide-react-native/icons/play';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import type { Item } from '@/domain/records';
+import { useCheckOff } from '@/hooks/use-check-off';
+import { useEditGuard } from '@/hooks/use-edit-guard';
+import { useItemLinks } from '@/hooks/use-item-links';
+import { useSendItem } from '@/hooks/use-send-item';
+
+export function ItemActionBar({ item }: { item: Item }) {
+  const { t } = useTranslation(['item', 'common']);
+  const { checkItem } = useCheckOff();
+  const { openLink, openMap } = useItemLinks();
+  const sendItem = useSendItem();
+  const guardEdit = useEditGuard(item);
+  const isDone = item.status === 'done';
+  const { trailerUrl } = item;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        role="checkbox"
+        aria-checked={isDone}
+        className="grow"
+        variant={isDone ? 'success' : 'primary'}
+        icon={isDone ? CircleCheck : Check}
+        label={t(isDone ? `common:doneState.${item.category}` : `common:markDone.${item.category}`)}
+        onPress={guardEdit(() => checkItem(item, !isDone))}
+      />
+      <View className="flex-row gap-2">
+        {trailerUrl && (
+          <Button
+            variant="outline"
+            icon={Play}
+            label={t('trailer')}
+            onPress={() => openLink(trailerUrl)}
+          />
+        )}
+        {item.category === 'place' && (
+          <Button
+            variant="outline"
+            icon={MapIcon}
+            label={t('openInMaps')}
+            onPress={() => openMap(item)}
+          />
+        )}
+        <IconButton icon={Send} label={t('send')} onPress={() => sendItem(item)} />
+      </View>
+    </View>
+  );
+}
