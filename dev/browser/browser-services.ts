@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 import { browserFiles } from '@dev/browser/browser-files';
+import { BrowserHighlightedTextInput } from '@dev/browser/browser-highlighted-text-input';
 import { browserNetwork } from '@dev/browser/browser-network';
 import { BrowserSharing } from '@dev/browser/browser-sharing';
 import { browserStorage } from '@dev/browser/browser-storage';
@@ -21,6 +22,7 @@ export function createBrowserServices(apiUrl: string) {
   return {
     ...createFakeServices(apiUrl),
     files: browserFiles,
+    HighlightedTextInput: BrowserHighlightedTextInput,
     keyValueStorage: browserStorage,
     network: browserNetwork,
     sharing: new BrowserSharing(),

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 
 import { disabledCrashReporter } from '@/services/crash-reporter';
+import { HighlightedTextInput } from '@/services/highlighted-text-input';
 import type { Services } from '@/services/services';
 import { createWebSocket } from '@/services/web-socket';
 import { FakeAppleSignIn } from '@dev/fakes/fake-apple-sign-in';
@@ -22,6 +23,7 @@ export function createFakeServices(apiUrl: string) {
     crashReporter: { ...disabledCrashReporter },
     createWebSocket,
     files: new FakeFiles(),
+    HighlightedTextInput,
     keyValueStorage: new MemoryStorage(),
     location: new FakeLocation(),
     network: new FakeNetwork(),

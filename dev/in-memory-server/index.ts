@@ -1,10 +1,12 @@
 import { addAccountRoutes } from './account-routes';
+import { addCatalogRoutes } from './catalog-routes';
 import { InMemoryServer } from './server';
 import { addSyncRoutes } from './sync-routes';
 
 export function createInMemoryServer(): InMemoryServer {
   const server = new InMemoryServer();
   addAccountRoutes(server);
+  addCatalogRoutes(server, []);
   addSyncRoutes(server);
   return server;
 }

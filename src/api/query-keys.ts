@@ -2,6 +2,8 @@
 export const queryKeys = {
   account: () => ['account'] as const,
   appleSignIn: () => ['appleSignIn'] as const,
+  catalogEntry: (entryId: string | null) => ['catalogEntry', entryId] as const,
+  catalogSearch: (request: object) => ['catalogSearch', request] as const,
   catalogSources: () => ['catalogSources'] as const,
   connections: () => ['connections'] as const,
   inbox: () => ['inbox'] as const,

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 
+import { IncomingShareListener } from '@/app/capture/incoming-share-listener';
 import { linking } from '@/app/navigation/linking';
 import { StackNavigator } from '@/app/navigation/stack-navigator';
 import { useNavigationTheme } from '@/app/navigation/use-navigation-theme';
@@ -12,6 +13,7 @@ export function SignedInApp() {
       <PaywallProvider>
         <SheetProvider>
           <StackNavigator />
+          <IncomingShareListener />
         </SheetProvider>
       </PaywallProvider>
     </NavigationContainer>

@@ -2,6 +2,7 @@ import { appleSignIn } from '@/services/apple-sign-in';
 import { unavailableBilling } from '@/services/billing';
 import { disabledCrashReporter } from '@/services/crash-reporter';
 import { files } from '@/services/files';
+import { HighlightedTextInput } from '@/services/highlighted-text-input';
 import { keyValueStorage } from '@/services/key-value-storage';
 import { location } from '@/services/location';
 import { network } from '@/services/network';
@@ -21,6 +22,7 @@ export function createPhoneServices(apiUrl: string): Services {
     crashReporter: disabledCrashReporter,
     createWebSocket,
     files,
+    HighlightedTextInput,
     keyValueStorage,
     location,
     network,

@@ -4,6 +4,7 @@ import type { AppleSignIn } from '@/services/apple-sign-in';
 import type { Billing } from '@/services/billing';
 import type { CrashReporter } from '@/services/crash-reporter';
 import type { Files } from '@/services/files';
+import type { HighlightedTextInputComponent } from '@/services/highlighted-text-input';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Location } from '@/services/location';
 import type { Network } from '@/services/network';
@@ -23,6 +24,7 @@ export interface Services {
   crashReporter: CrashReporter;
   createWebSocket: (url: string) => LiveSocket;
   files: Files;
+  HighlightedTextInput: HighlightedTextInputComponent;
   /** Replaces axios's default transport. */
   httpAdapter?: AxiosAdapter;
   keyValueStorage: KeyValueStorage;

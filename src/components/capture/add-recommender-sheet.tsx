@@ -6,12 +6,12 @@ import { ItemSheetHeader } from '@/components/common/item-sheet-header';
 import { SheetTitle } from '@/components/common/sheet-title';
 import { Button } from '@/components/ui/button';
 import { useSheets } from '@/contexts/sheet-context';
-import { useToast } from '@/contexts/toast-context';
 import { resolvePersonSelection, selectPerson } from '@/domain/person-selection';
 import { addRecommender, removeRecommender, type Recommender } from '@/domain/recommenders';
 import { useApplyEdits, useGetLibrary, useItem } from '@/hooks/use-library';
 import { useRecommendationEditor } from '@/hooks/use-recommendation-editor';
 import { useSheetForm } from '@/hooks/use-sheet-form';
+import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 import { createId } from '@/lib/create-id';
 import { createRecommendationSchema, type RecommendationValues } from '@/schemas/recommendation';
 
@@ -34,7 +34,7 @@ export function AddRecommenderSheet(props: AddRecommenderSheetProps) {
   const { itemId, recommender, draft, suggestedName, isDuplicate = false } = props;
   const { t } = useTranslation(['capture', 'common']);
   const { showSheet } = useSheets();
-  const { showToast } = useToast();
+  const applyUndoableEdits = useUndoableEdits();
   const getLibrary = useGetLibrary();
   const applyEdits = useApplyEdits();
   const item = useItem(itemId);
@@ -49,11 +49,10 @@ export function AddRecommenderSheet(props: AddRecommenderSheetProps) {
   }
 
   function saveRemoval({ noteId }: Recommender): void {
-    const undoEdits = applyEdits([removeRecommender(item?.id ?? itemId, noteId)]);
-    showToast({
-      message: t('recommenderSheet.removed'),
-      action: { label: t('common:actions.undo'), onPress: () => applyEdits(undoEdits) },
-    });
+    applyUndoableEdits(
+      [removeRecommender(item?.id ?? itemId, noteId)],
+      t('recommenderSheet.removed'),
+    );
   }
 
   function saveValues(values: RecommendationValues): void {

@@ -28,7 +28,7 @@ export interface NameSuggestion {
   line: string;
 }
 
-const MARKER = /\s((?:recommended by|suggested by|rec from|from|via)(?:\s+|$)|@)/gi;
+const MARKER = /(?:^|\s)(?:(?:recommended by|suggested by|rec from|from|via)(?:\s+|$)|@)/gi;
 const LEADING_MARKER = /^\s*(from|via)\s+/i;
 const VERB = /\s+(?:recommends|recommended|suggests|suggested|says|said)\s+/i;
 /** Ends a name. A hyphen needs an adjacent space, as in "Sam - great" but not "Mary-Jane". */
@@ -79,17 +79,26 @@ function createAttribution(
 }
 
 /** Returns one reading per marker, for lines such as "dune from Sam - see it big". */
-function parseTrailingNames(line: string, people: readonly Person[]): Attribution[] {
+function parseTrailingNames(
+  line: string,
+  people: readonly Person[],
+  isTitleOptional: boolean,
+): Attribution[] {
   const quotedLength = QUOTED_TITLE.exec(line)?.[0].length ?? 0;
   return [...line.matchAll(MARKER)]
-    .filter(({ index }) => index >= quotedLength && line.slice(0, index).trim() !== '')
+    .filter(
+      ({ index }) => index >= quotedLength && (isTitleOptional || line.slice(0, index).trim()),
+    )
     .flatMap((marker) => {
       const nameStart = marker.index + marker[0].length;
       const known = splitAtKnownPerson(people, line.slice(nameStart));
       const split = known ?? splitAtSeparators(line.slice(nameStart))[0];
       if (!split) return [];
       const title = line.slice(0, marker.index).replace(/(?:\s[-–—]|,)$/, '');
-      const range = { start: marker.index + 1, end: nameStart + split.name.length };
+      const range = {
+        start: nameStart - marker[0].trimStart().length,
+        end: nameStart + split.name.length,
+      };
       return createAttribution(title, known?.person ?? null, split.name, split.remainder, range);
     });
 }
@@ -113,20 +122,25 @@ function parseLeadingName(line: string, people: readonly Person[]): Attribution 
 
 /**
  * Splits `line` into a title, a recommender and a reason, or returns null if it has no marker.
- * A title in quotation marks is never split.
+ * A title in quotation marks is never split. `isTitleOptional` accepts "from Sam" alone, for a
+ * subject that a link has already identified.
  */
-export function parseCaptureLine(line: string, people: readonly Person[]): Attribution | null {
-  const readings = parseTrailingNames(line, people);
+export function parseCaptureLine(
+  line: string,
+  people: readonly Person[],
+  isTitleOptional = false,
+): Attribution | null {
+  const readings = parseTrailingNames(line, people, isTitleOptional);
   return (
     readings.find(({ person }) => person) ??
     parseLeadingName(line, people) ??
-    readings.find(({ name }) => ` ${name}`.search(MARKER) === -1) ??
+    readings.find(({ name }) => name.search(MARKER) === -1) ??
     null
   );
 }
 
 function formatCaptureLine(title: string, name: string, reasonParts: (string | null)[]): string {
-  return [`${title} from ${name}`, ...reasonParts].filter(Boolean).join(' - ');
+  return [`${title} from ${name}`.trim(), ...reasonParts].filter(Boolean).join(' - ');
 }
 
 /** Returns `attribution.name` as the name of a new person, or null if it is unlikely to be one. */
