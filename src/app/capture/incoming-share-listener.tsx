@@ -1,5 +1,5 @@
-import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services-context';
 
@@ -9,11 +9,11 @@ import { useServices } from '@/contexts/services-context';
  */
 export function IncomingShareListener() {
   const { sharing } = useServices();
-  const navigation = use(NavigationContainerRefContext);
+  const navigation = useNavigation();
   useEffect(
     () =>
       sharing.onIncomingShare((text) =>
-        navigation?.dispatch(StackActions.push('QuickAdd', { text })),
+        navigation.dispatch(StackActions.push('QuickAdd', { text })),
       ),
     [navigation, sharing],
   );
