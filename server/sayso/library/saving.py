@@ -49,6 +49,8 @@ class ItemDraft:
     id: UUID = field(default_factory=uuid4)
     # Items that the caller knows to be different works, whatever their titles.
     excluded_item_ids: Container[UUID] = ()
+    # The live item that the caller knows to be the same work, whatever its title.
+    duplicate_of: Item | None = None
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,6 +70,7 @@ def save_items(library: LibraryWriter, drafts: Sequence[ItemDraft]) -> list[Save
     identities = [_build_identity(draft) for draft in drafts]
     external_ids = [identity.external_id for identity in identities if identity.external_id]
     saved_items = {
+        *(draft.duplicate_of for draft in drafts if draft.duplicate_of),
         *library.find_by(Item, Item.external_id, external_ids),
         *library.find_by(
             Item, Item.normalized_title, (identity.normalized_title for identity in identities)
@@ -82,7 +85,7 @@ def save_items(library: LibraryWriter, drafts: Sequence[ItemDraft]) -> list[Save
     for draft, identity in zip(drafts, identities, strict=True):
         if draft.category == "place" and not library.is_premium:
             results.append(SaveResult("premium_required"))
-        elif duplicate := index.find(identity, draft.excluded_item_ids):
+        elif duplicate := draft.duplicate_of or index.find(identity, draft.excluded_item_ids):
             note_id = _add_recommender_note(library, duplicate, draft, noted_recommenders)
             results.append(SaveResult("duplicate", duplicate.id, note_id))
         else:

@@ -22,7 +22,7 @@ from sayso.sync.schemas import EntityName
 class Entity:
     model: type[SyncedRecord]
     record_schema: type[BaseModel]
-    # The field of `PullResponse` that lists this entity's records.
+    # The key of a pull's response that lists this entity's records.
     collection: str
     # The fields without which a change cannot create a record.
     required_fields: set[str]
@@ -32,10 +32,10 @@ ENTITIES: dict[EntityName, Entity] = {
     "item": Entity(Item, records.ItemRecord, "items", {"category", "title", "folder_id"}),
     "season": Entity(Season, records.SeasonRecord, "seasons", {"item_id", "number"}),
     "recommenderNote": Entity(
-        RecommenderNote, records.RecommenderNoteRecord, "recommender_notes", {"item_id"}
+        RecommenderNote, records.RecommenderNoteRecord, "recommenderNotes", {"item_id"}
     ),
     "person": Entity(Person, records.PersonRecord, "people", {"name"}),
     "folder": Entity(Folder, records.FolderRecord, "folders", {"name"}),
     "goal": Entity(Goal, records.GoalRecord, "goals", {"target", "deadline"}),
-    "rankedList": Entity(RankedList, records.RankedListRecord, "ranked_lists", {"name"}),
+    "rankedList": Entity(RankedList, records.RankedListRecord, "rankedLists", {"name"}),
 }

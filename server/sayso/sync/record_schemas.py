@@ -1,30 +1,15 @@
 """The records that a pull delivers."""
 
-from datetime import UTC, date, datetime
-from typing import Annotated
+from datetime import date, datetime
 from uuid import UUID
-
-from pydantic import PlainSerializer, WithJsonSchema
 
 from sayso.core.schemas import ApiModel
 from sayso.library.types import Category, ExternalSource, ItemStatus, Verdict
 
 
-def _format_timestamp(moment: datetime) -> str:
-    return moment.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
-
-
-# The form of JavaScript's `toISOString`, so that the app can order timestamps as strings.
-IsoTimestamp = Annotated[
-    datetime,
-    PlainSerializer(_format_timestamp, when_used="json"),
-    WithJsonSchema({"type": "string", "format": "date-time"}),
-]
-
-
 class Record(ApiModel):
     id: UUID
-    updated_at: IsoTimestamp
+    updated_at: datetime
 
 
 class ItemRecord(Record):
@@ -47,13 +32,13 @@ class ItemRecord(Record):
     note: str | None
     folder_id: UUID
     status: ItemStatus
-    done_at: IsoTimestamp | None
+    done_at: datetime | None
     needs_enrichment: bool
     link: str | None
     photo_id: UUID | None
     verdict: Verdict | None
     verdict_asked: bool
-    created_at: IsoTimestamp
+    created_at: datetime
 
 
 class SeasonRecord(Record):
@@ -66,13 +51,13 @@ class RecommenderNoteRecord(Record):
     item_id: UUID
     person_id: UUID | None
     reason: str | None
-    created_at: IsoTimestamp
+    created_at: datetime
 
 
 class PersonRecord(Record):
     name: str
     connection_user_id: UUID | None
-    created_at: IsoTimestamp
+    created_at: datetime
 
 
 class FolderRecord(Record):
@@ -86,10 +71,10 @@ class GoalRecord(Record):
     category: Category | None
     target: int
     deadline: date
-    created_at: IsoTimestamp
+    created_at: datetime
 
 
 class RankedListRecord(Record):
     name: str
     item_ids: list[UUID]
-    created_at: IsoTimestamp
+    created_at: datetime

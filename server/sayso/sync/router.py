@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from sayso.auth.dependencies import CurrentUser
 from sayso.core.runtime import CurrentRuntime
@@ -23,8 +23,9 @@ def push_changes(body: PushRequest, user: CurrentUser, runtime: CurrentRuntime) 
         return PushResponse(results=apply_changes(library, body.changes))
 
 
-@router.get("/pull")
-def pull_changes(user: CurrentUser, runtime: CurrentRuntime, since: Cursor = "0") -> PullResponse:
+@router.get("/pull", response_model=PullResponse)
+def pull_changes(user: CurrentUser, runtime: CurrentRuntime, since: Cursor = "0") -> Response:
     """Return one page of the records written and deleted after `since`."""
     with runtime.transaction() as session:
-        return read_page(session, user.id, int(since), user.library_version)
+        page = read_page(session, user.id, int(since), user.library_version)
+    return Response(page, media_type="application/json")

@@ -1,5 +1,6 @@
 from contextlib import suppress
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -122,14 +123,14 @@ class Deletion(ApiModel):
 
 
 class PullResponse(ApiModel):
-    items: list[records.ItemRecord] = Field(default_factory=list)
-    seasons: list[records.SeasonRecord] = Field(default_factory=list)
-    recommender_notes: list[records.RecommenderNoteRecord] = Field(default_factory=list)
-    people: list[records.PersonRecord] = Field(default_factory=list)
-    folders: list[records.FolderRecord] = Field(default_factory=list)
-    goals: list[records.GoalRecord] = Field(default_factory=list)
-    ranked_lists: list[records.RankedListRecord] = Field(default_factory=list)
-    deletions: list[Deletion] = Field(default_factory=list)
+    items: list[records.ItemRecord]
+    seasons: list[records.SeasonRecord]
+    recommender_notes: list[records.RecommenderNoteRecord]
+    people: list[records.PersonRecord]
+    folders: list[records.FolderRecord]
+    goals: list[records.GoalRecord]
+    ranked_lists: list[records.RankedListRecord]
+    deletions: list[Deletion]
     cursor: str
     has_more: bool
-    server_time: records.IsoTimestamp
+    server_time: datetime

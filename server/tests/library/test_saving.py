@@ -89,6 +89,16 @@ def test_excluded_item_is_not_a_duplicate(save):
     assert [result.status for result in results] == ["added", "added"]
 
 
+def test_known_duplicate_is_skipped_whatever_its_title(runtime, device):
+    item_id = UUID(device.save_item("Renamed", "book"))
+
+    with runtime.transaction() as session, open_library(session, device.account.id) as library:
+        draft = ItemDraft("book", "Circe", duplicate_of=library.get(Item, item_id))
+        [result] = save_items(library, [draft])
+
+    assert (result.status, result.item_id) == ("duplicate", item_id)
+
+
 def test_duplicate_gains_one_note_per_new_recommender(save, device):
     first_person_id, second_person_id = uuid4(), uuid4()
     [result] = save(ItemDraft("book", "Circe", recommender_id=first_person_id))

@@ -2,8 +2,9 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from sayso.sync.schemas import MAX_CHANGE_COUNT
-from tests.support.sync_client import SyncClient, build_change
+from sayso.sync.pull import read_page
+from sayso.sync.schemas import MAX_CHANGE_COUNT, PullResponse
+from tests.support.sync_client import SyncClient, build_change, build_season
 
 
 def test_new_account_has_six_default_folders(device):
@@ -45,6 +46,38 @@ def test_pages_deliver_each_record_once(device):
 
     assert [len(page) for page in pages] == [1000, 200]
     assert {record["id"] for page in pages for record in page} == {c["id"] for c in changes}
+
+
+def test_page_matches_the_published_schema(premium_device):
+    item_id = premium_device.save_item("Dark", "tv")
+    premium_device.apply(
+        build_season(item_id, 1),
+        build_change("recommenderNote", itemId=item_id),
+        build_change("person", name="Sam"),
+        build_change("person", name="Deleted", deleted=True),
+        build_change("goal", target=2, deadline="2030-06-30"),
+        build_change("rankedList", name="Best", itemIds=[item_id]),
+    )
+
+    page = premium_device.pull()
+
+    expected_page = PullResponse.model_validate(page, by_name=False).model_dump()
+    collections = [key for key, value in expected_page.items() if isinstance(value, list)]
+    assert page.keys() == expected_page.keys()
+    assert [page[key][0].keys() for key in collections] == [
+        expected_page[key][0].keys() for key in collections
+    ]
+
+
+def test_write_after_authentication_sets_has_more(runtime, device):
+    item_id = device.save_item()
+    authenticated_version = int(device.pull()["cursor"])
+    device.apply(build_change("item", item_id, note="Concurrent"))
+
+    with runtime.transaction() as session:
+        page = read_page(session, device.account.id, 0, authenticated_version)
+
+    assert PullResponse.model_validate_json(page).has_more
 
 
 def test_cursor_ahead_of_the_server_restarts_from_the_beginning(device):
