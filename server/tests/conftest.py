@@ -16,6 +16,7 @@ from sayso.core.database import Base
 from sayso.core.hints import get_hint_channel
 from sayso.jobs import JOBS
 from tests.support.api_server import serve_app
+from tests.support.sync_client import SyncClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -77,6 +78,17 @@ def create_account(runtime, api_url):
 def account(create_account):
     """A free account with `id`, `email`, `token` and an authenticated `client`."""
     return create_account()
+
+
+@pytest.fixture
+def device(account):
+    """A SyncClient of `account`."""
+    return SyncClient(account)
+
+
+@pytest.fixture
+def premium_device(create_account):
+    return SyncClient(create_account(is_premium=True))
 
 
 @pytest.fixture
