@@ -42,7 +42,7 @@ def queue_push_deliveries(session: Session, entry_ids: list[UUID]) -> None:
         # Keeps a concurrent sign-out from violating the foreign key.
         .with_for_update(read=True, key_share=True, of=DeviceSession)
     )
-    columns = [PushDelivery.entry_id, PushDelivery.device_session_id]
+    columns = (PushDelivery.entry_id, PushDelivery.device_session_id)
     statement = insert(PushDelivery).from_select(columns, devices).returning(*columns)
     for entry_id, session_id in session.execute(statement):
         enqueue_job(session, DELIVER_PUSH, entry_id=str(entry_id), session_id=str(session_id))
