@@ -36,8 +36,12 @@ def check_change(
         _check_season(record_id, record, values)
     if model is Folder:
         _check_folder(record, values)
-    if not library.is_premium and _is_premium_record(library, model, record, values):
+    if library.is_premium:
+        return
+    if _is_premium_record(library, model, record, values):
         _check_read_only_record(record, values)
+    if record and "folder_id" in values:
+        _check_destination_folder(library, values["folder_id"])
 
 
 def _check_season(season_id: UUID, record: SyncedRecord | None, values: Mapping[str, Any]) -> None:
@@ -75,6 +79,16 @@ def _is_premium_record(
 def _check_read_only_record(record: SyncedRecord | None, values: Mapping[str, Any]) -> None:
     if record is None or not all(_is_removal(record, *entry) for entry in values.items()):
         message = "creating or editing this record requires premium"
+        raise RejectedChangeError("premium_required", message)
+
+
+def _check_destination_folder(library: LibraryWriter, folder_id: UUID) -> None:
+    """Refuse a move into a custom folder, unless it belongs to undoing that folder's deletion."""
+    folder = library.get(Folder, folder_id)
+    if folder is None or folder.is_default or folder.is_deleted:
+        return
+    if folder not in library.list_changed(Folder, "is_deleted"):
+        message = "moving an item into a custom folder requires premium"
         raise RejectedChangeError("premium_required", message)
 
 

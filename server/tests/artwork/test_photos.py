@@ -43,6 +43,7 @@ def get_error(response):
         ("PNG", "RGBA"),
         ("PNG", "P"),
         ("WEBP", "RGB"),
+        ("AVIF", "RGB"),
         ("GIF", "P"),
     ],
 )

@@ -149,3 +149,23 @@ def test_movie_in_a_custom_folder_stays_editable_after_a_lapse(premium_device, e
 
     item = premium_device.pull_item(item_id)
     assert (item["note"], item["folderId"]) == ("Edited", folder_id)
+
+
+@pytest.mark.parametrize("entity", ["folder"])
+def test_item_cannot_move_into_a_lapsed_folder(premium_device, lapsed_creation):
+    change = build_change("item", premium_device.save_item(), folderId=lapsed_creation["id"])
+
+    assert premium_device.get_rejection_code(change) == "premium_required"
+
+
+@pytest.mark.parametrize("entity", ["folder"])
+def test_item_can_move_back_when_a_lapsed_folder_is_restored(premium_device, lapsed_creation):
+    folder_id, item_id = lapsed_creation["id"], premium_device.save_item()
+    premium_device.apply(build_change("folder", folder_id, deleted=True))
+
+    premium_device.apply(
+        build_change("folder", folder_id, deleted=False),
+        build_change("item", item_id, folderId=folder_id),
+    )
+
+    assert premium_device.pull_item(item_id)["folderId"] == folder_id
