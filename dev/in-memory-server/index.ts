@@ -1,12 +1,14 @@
 import { addAccountRoutes } from './account-routes';
 import { addCatalogRoutes } from './catalog-routes';
 import { InMemoryServer } from './server';
+import { addSharingRoutes } from './sharing-routes';
 import { addSyncRoutes } from './sync-routes';
 
 export function createInMemoryServer(): InMemoryServer {
   const server = new InMemoryServer();
   addAccountRoutes(server);
   addCatalogRoutes(server, []);
+  addSharingRoutes(server);
   addSyncRoutes(server);
   return server;
 }
