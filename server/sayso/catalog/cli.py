@@ -11,6 +11,7 @@ from sayso.catalog.loading.pipeline import load_catalog
 from sayso.catalog.loading.report import DumpFormatError, LoadReport
 from sayso.catalog.readers.formats import DumpFormat
 from sayso.core.runtime import open_runtime
+from sayso.library.refresh import refresh_libraries
 
 cli = typer.Typer(help="Load and maintain the catalog.", no_args_is_help=True)
 
@@ -31,6 +32,7 @@ def load_dump(
             typer.echo(f"Nothing was loaded: {error}", err=True)
             raise typer.Exit(1) from None
         _print_load_report(report)
+        refresh_libraries(runtime)
 
 
 def _create_progress() -> Progress:

@@ -78,7 +78,9 @@ def _find_targets(session: Session, batch: list[Incoming]) -> dict[str, str]:
         elif related or namesakes:
             target_id = select_by_identifier(
                 entry, [other for other in related if _can_join(incoming, other)]
-            ) or select_by_title(entry, [other for other in namesakes if _can_join(incoming, other)])
+            ) or select_by_title(
+                entry, [other for other in namesakes if _can_join(incoming, other)]
+            )
         if target_id is not None:
             target_ids[incoming.record_key] = target_id
     return target_ids

@@ -102,7 +102,9 @@ def _build_corrected_term_groups(connection: Connection, words: list[str]) -> li
         for probe in build_typo_probes(spelling, length)
     ]
     stems = set(
-        (connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": format_array(probes)}) or "").split()
+        (
+            connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": format_array(probes)}) or ""
+        ).split()
     )
     # The last word of a query may be incomplete, so a prefix of a stem counts as known.
     unknown_words = [
