@@ -1,0 +1,1 @@
+"""Restores the JSON export that the app writes."""

@@ -1,0 +1,58 @@
+"""Remembers which item each imported row became."""
+
+from collections.abc import Iterable, Mapping
+from uuid import UUID
+
+from sqlalchemy import Text, Uuid, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+
+from sayso.imports.models import ImportedRow
+from sayso.library.models import Item
+from sayso.library.writer import LibraryWriter, match_any
+
+
+def find_imported_items(library: LibraryWriter, row_keys: Iterable[str]) -> dict[str, Item]:
+    """Return by row key the live items that earlier rows became, or were merged into."""
+    entries = library.session.execute(
+        select(ImportedRow.row_key, ImportedRow.item_id).where(
+            ImportedRow.owner_id == library.owner_id, match_any(ImportedRow.row_key, row_keys)
+        )
+    ).all()
+    items = find_surviving_items(library, [item_id for _, item_id in entries])
+    return {row_key: items[item_id] for row_key, item_id in entries if item_id in items}
+
+
+def find_surviving_items(library: LibraryWriter, ids: Iterable[UUID]) -> dict[UUID, Item]:
+    """Map each id to its live item, or to the live item that it was merged into."""
+    items = library.load(Item, ids)
+    merge_targets = {id_: item.merged_into_id for id_, item in items.items() if item.merged_into_id}
+    survivors = find_surviving_items(library, merge_targets.values()) if merge_targets else {}
+    return {
+        **{id_: survivors[target] for id_, target in merge_targets.items() if target in survivors},
+        **{id_: item for id_, item in items.items() if not item.is_deleted},
+    }
+
+
+def get_row_keys(library: LibraryWriter, scheme: str) -> dict[UUID, str]:
+    """Return by item id the keys of the rows that had a source id in `scheme`."""
+    query = select(ImportedRow.item_id, ImportedRow.row_key).where(
+        ImportedRow.owner_id == library.owner_id, ImportedRow.scheme == scheme
+    )
+    return {item_id: row_key for item_id, row_key in library.session.execute(query)}
+
+
+def record_rows(library: LibraryWriter, entries: Mapping[str, tuple[str | None, UUID]]) -> None:
+    """Store the (scheme, item id) of each row key, in one statement."""
+    rows = select(
+        literal(library.owner_id),
+        func.unnest(literal(list(entries), ARRAY(Text))),
+        func.unnest(literal([scheme for scheme, _ in entries.values()], ARRAY(Text))),
+        func.unnest(literal([item_id for _, item_id in entries.values()], ARRAY(Uuid))),
+    )
+    statement = insert(ImportedRow).from_select(["owner_id", "row_key", "scheme", "item_id"], rows)
+    library.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=[ImportedRow.owner_id, ImportedRow.row_key],
+            set_={"item_id": statement.excluded.item_id},
+        )
+    )

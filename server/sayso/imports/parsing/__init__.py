@@ -1,0 +1,1 @@
+"""Turns the bytes of an uploaded file into rows. Has no database access."""

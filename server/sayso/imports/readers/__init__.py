@@ -1,0 +1,1 @@
+"""One reader per source. Each one detects its format and converts it to rows."""

@@ -1,0 +1,50 @@
+"""IMDb watchlist, list and ratings exports."""
+
+from sayso.imports.parsing.mapping import TableFormat
+from sayso.imports.parsing.table import Cells, to_key
+from sayso.imports.parsing.types import ImportRow
+from sayso.library.types import Category
+from sayso.imports.parsing.values import find_imdb_id, is_finished_status
+
+# An episode stays an item of its own: unlike in a viewing history, the user chose that episode.
+_CATEGORY_BY_TYPE: dict[str, Category] = {
+    "tvseries": "tv",
+    "tvminiseries": "tv",
+    "miniseries": "tv",
+    "tvepisode": "tv",
+    "podcastseries": "podcast",
+    "podcastepisode": "podcast",
+    "musicvideo": "music",
+}
+_MOVIE_TYPES = frozenset(
+    "movie featurefilm documentary short shortfilm video tvmovie tvshort tvspecial".split()
+)
+
+
+def _refine_row(row: ImportRow, cells: Cells) -> None:
+    title_type = to_key(cells.get("titletype"))
+    row.category = "movie" if title_type in _MOVIE_TYPES else _CATEGORY_BY_TYPE.get(title_type)
+    if title_type == "videogame":
+        row.failure = "unsupported_type"
+    row.added_at = row.added_at or row.done_at
+    if imdb_id := find_imdb_id(cells.get("const")) or find_imdb_id(cells.get("url")):
+        row.identifiers["imdb"] = imdb_id
+        row.source_id = f"imdb:{imdb_id}"
+
+
+IMDB = TableFormat(
+    source="imdb",
+    signature=("const", "titletype"),
+    columns={
+        "title": ("title",),
+        "creator": ("directors",),
+        "year": ("year",),
+        "status": ("yourrating", "yourated"),
+        "doneAt": ("daterated",),
+        "addedAt": ("created",),
+        "note": ("description",),
+        "link": ("url",),
+    },
+    is_finished=lambda status: status[:1].isdigit() or is_finished_status(status),
+    refine_row=_refine_row,
+)
