@@ -54,4 +54,6 @@ def _get_category(row: ImportRow) -> Category:
 
 def _build_query(row: ImportRow) -> MatchQuery:
     title = row.match_title or row.title
-    return MatchQuery(_get_category(row), title, row.year, row.creator, row.address, row.identifiers)
+    return MatchQuery(
+        _get_category(row), title, row.year, row.creator, row.address, row.identifiers
+    )

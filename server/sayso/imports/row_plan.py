@@ -52,7 +52,9 @@ class RowPlan:
             default_category=self._parsed.default_category,
             date_order=self._parsed.date_order,
             is_finished=self._parsed.is_finished,
-            rows=[_build_preview_row(match) for match in match_rows(session, [*first_rows.values()])],
+            rows=[
+                _build_preview_row(match) for match in match_rows(session, [*first_rows.values()])
+            ],
             invalid_row_count=self.row_count - len(valid_rows),
             premium_record_count=sum(row.category == "place" for row in valid_rows),
         )
@@ -63,7 +65,9 @@ class RowPlan:
         for row in self._parsed.rows[indexes.start : indexes.stop]:
             is_locked = row.category == "place" and not library.is_premium
             if failure := row.failure or ("premium_required" if is_locked else None):
-                result.failed_rows.append(FailedRow(number=row.number, title=row.title, reason=failure))
+                result.failed_rows.append(
+                    FailedRow(number=row.number, title=row.title, reason=failure)
+                )
             else:
                 rows.append(row)
 

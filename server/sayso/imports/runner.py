@@ -30,7 +30,9 @@ def run_import(runtime: Runtime, import_id: str) -> None:
         return
     try:
         corrections = ImportCorrections.model_validate(job.corrections)
-        plan = build_plan(runtime, job.owner_id, read_upload(runtime, job), corrections, job.created_at)
+        plan = build_plan(
+            runtime, job.owner_id, read_upload(runtime, job), corrections, job.created_at
+        )
     except (FileNotFoundError, ImportFileError):
         with runtime.transaction() as session:
             if running_job := _lock_running_job(session, job.id):

@@ -89,7 +89,9 @@ def start_job(
         return describe_job(session, job)
 
 
-def get_job(session: Session, owner_id: UUID, job_id: UUID, *, with_lock: bool = False) -> ImportJob:
+def get_job(
+    session: Session, owner_id: UUID, job_id: UUID, *, with_lock: bool = False
+) -> ImportJob:
     job = session.get(ImportJob, job_id, with_for_update=with_lock or None)
     if job is None or job.owner_id != owner_id:
         raise NotFoundError

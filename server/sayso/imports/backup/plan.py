@@ -53,7 +53,9 @@ class BackupPlan:
         place_count = sum(item.values["category"] == "place" for item in items)
         return ImportPreview(
             rows=[
-                PreviewRow(number=number, is_done=item.values.get("status") == "done", **item.values)
+                PreviewRow(
+                    number=number, is_done=item.values.get("status") == "done", **item.values
+                )
                 for number, item in enumerate(items[:PREVIEW_ROW_COUNT], start=1)
             ],
             invalid_row_count=self.row_count - len(items),
@@ -149,7 +151,10 @@ class BackupPlan:
         for item in (item for item in items if item.id in existing_items):
             item_id = existing_items[item.id].id
             # The first recommender has no note of its own, so it takes the item's id.
-            first = {"person_id": item.values.get("recommender_id"), "reason": item.values.get("reason")}
+            first = {
+                "person_id": item.values.get("recommender_id"),
+                "reason": item.values.get("reason"),
+            }
             for note in [BackupRecord(item.id, first), *self._notes[item.id]]:
                 values = _replace_person(note.values, "person_id", person_ids)
                 if values["person_id"] and (item_id, values["person_id"]) not in known:
@@ -173,7 +178,11 @@ class BackupPlan:
         saved_items = self._find_existing_items(library, ranked_items)
         restored_lists = []
         for ranked in ranked_lists:
-            ids = (saved_items[id_].id for id_ in ranked.values.get("item_ids", []) if id_ in saved_items)
+            ids = (
+                saved_items[id_].id
+                for id_ in ranked.values.get("item_ids", [])
+                if id_ in saved_items
+            )
             values = {**ranked.values, "item_ids": list(dict.fromkeys(ids))}
             restored_lists.append(BackupRecord(ranked.id, values))
         restore_records(library, RankedList, restored_lists)

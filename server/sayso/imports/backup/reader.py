@@ -43,7 +43,9 @@ Backup = dict[EntityName, list[BackupRecord | None]]
 def is_backup(document: Document) -> bool:
     # Removing NUL bytes lets the marker match in UTF-16 too.
     has_marker = _MARKER.search(document.data.replace(b"\0", b"")) is not None
-    is_object = has_marker and document.data[:16].lstrip(b"\xef\xbb\xbf\xff\xfe\0 \t\r\n")[:1] == b"{"
+    is_object = (
+        has_marker and document.data[:16].lstrip(b"\xef\xbb\xbf\xff\xfe\0 \t\r\n")[:1] == b"{"
+    )
     return is_object and get_text(document.json, "format") == "sayso"
 
 

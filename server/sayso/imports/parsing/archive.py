@@ -5,9 +5,14 @@ import zipfile
 import zlib
 from pathlib import PurePosixPath
 
+from sayso.imports.errors import (
+    ArchiveTooLargeError,
+    MalformedArchiveError,
+    SpreadsheetWorkbookError,
+    UnsupportedFileTypeError,
+)
 from sayso.imports.limits import MAX_ARCHIVE_MEMBER_COUNT, MAX_UNPACKED_BYTES, MEBIBYTE
 from sayso.imports.parsing.document import Document
-from sayso.imports.errors import ArchiveTooLargeError, MalformedArchiveError, SpreadsheetWorkbookError, UnsupportedFileTypeError
 
 _EXTENSIONS = frozenset([".csv", ".tsv", ".json", ".opml", ".xml", ".txt", ".md"])
 # Metadata of macOS, and what Letterboxd and Trakt export although the user has removed it.
@@ -39,7 +44,8 @@ def _select_members(archive: zipfile.ZipFile) -> list[zipfile.ZipInfo]:
     members = [info for info in archive.infolist() if _is_importable(info.filename)]
     unpacked_size = sum(info.file_size for info in members)
     if len(members) > MAX_ARCHIVE_MEMBER_COUNT or unpacked_size > MAX_UNPACKED_BYTES:
-        raise ArchiveTooLargeError(f"The ZIP file unpacks to more than {MAX_UNPACKED_BYTES // MEBIBYTE} MB or"
+        raise ArchiveTooLargeError(
+            f"The ZIP file unpacks to more than {MAX_UNPACKED_BYTES // MEBIBYTE} MB or"
             f" {MAX_ARCHIVE_MEMBER_COUNT:,} files. Unpack it and import one file at a time.",
         )
     return sorted(members, key=lambda info: info.filename)

@@ -8,8 +8,8 @@ from collections.abc import Iterator
 from itertools import islice
 from typing import NamedTuple
 
-from sayso.imports.limits import MAX_ROW_COUNT, MAX_UNPACKED_BYTES
 from sayso.imports.errors import MalformedCsvError
+from sayso.imports.limits import MAX_ROW_COUNT, MAX_UNPACKED_BYTES
 
 LEADING_RECORD_COUNT = 30
 
@@ -58,7 +58,12 @@ def _iterate_records(
     if directive := _SEPARATOR_DIRECTIVE.match(text):
         text = text[directive.end() :]
     lines = io.StringIO(text, newline="\n").readlines()
-    reader = csv.reader(lines, delimiter=delimiter, quoting=csv.QUOTE_MINIMAL if is_quoted else csv.QUOTE_NONE, skipinitialspace=True)
+    reader = csv.reader(
+        lines,
+        delimiter=delimiter,
+        quoting=csv.QUOTE_MINIMAL if is_quoted else csv.QUOTE_NONE,
+        skipinitialspace=True,
+    )
     start_index = 0
     for number, cells in enumerate(reader, start=1):
         if checks_quotes and reader.line_num - start_index > 1:
@@ -73,5 +78,4 @@ def _check_quotes(lines: list[str], delimiter: str, line_number: int) -> None:
     try:
         list(csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True))
     except csv.Error as error:
-        raise MalformedCsvError(f"A quotation mark on line {line_number} is not closed."
-        ) from error
+        raise MalformedCsvError(f"A quotation mark on line {line_number} is not closed.") from error

@@ -10,8 +10,13 @@ import charset_normalizer
 from pydantic import JsonValue
 from pydantic_core import from_json
 
-from sayso.imports.parsing.delimited import Record, detect_delimiter, read_leading_records, read_records
 from sayso.imports.errors import MalformedJsonError, UnknownEncodingError
+from sayso.imports.parsing.delimited import (
+    Record,
+    detect_delimiter,
+    read_leading_records,
+    read_records,
+)
 
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Excludes Markdown that starts with a checkbox or a link: "[ ] Dune", "[Dune](...)".
@@ -55,8 +60,7 @@ class Document:
         try:
             value: JsonValue = from_json(self.text)
         except ValueError as error:
-            raise MalformedJsonError(f"Invalid JSON: {error}."
-            ) from error
+            raise MalformedJsonError(f"Invalid JSON: {error}.") from error
         return value
 
     @cached_property

@@ -7,7 +7,6 @@ from pydantic import JsonValue
 from sayso.imports.parsing.rows import check_row_count
 
 
-
 def get_value(value: JsonValue, *path: str) -> JsonValue:
     for key in path:
         value = value.get(key) if isinstance(value, dict) else None

@@ -4,14 +4,20 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 
+from sayso.imports.errors import UnknownColumnError
 from sayso.imports.parsing.dates import infer_date_order, parse_date
 from sayso.imports.parsing.delimited import Record
 from sayso.imports.parsing.document import Document
-from sayso.imports.errors import UnknownColumnError
 from sayso.imports.parsing.rows import check_row_count
 from sayso.imports.parsing.table import Cells, Table, build_table, find_header, get_cell
-from sayso.imports.parsing.types import DateOrder, ImportOptions, ImportRow, MappedField, ParsedFile, Source
-from sayso.library.types import Category
+from sayso.imports.parsing.types import (
+    DateOrder,
+    ImportOptions,
+    ImportRow,
+    MappedField,
+    ParsedFile,
+    Source,
+)
 from sayso.imports.parsing.values import (
     is_finished_status,
     is_null,
@@ -21,6 +27,7 @@ from sayso.imports.parsing.values import (
     parse_verdict,
     parse_year,
 )
+from sayso.library.types import Category
 
 _DATE_FIELDS: tuple[MappedField, ...] = ("status", "doneAt", "addedAt")
 

@@ -3,14 +3,20 @@
 from collections.abc import Iterator
 from itertools import chain
 
+from sayso.imports.errors import (
+    EmptyFileError,
+    FileTooLargeError,
+    NoListFoundError,
+    SpreadsheetWorkbookError,
+    UnsupportedFileTypeError,
+)
 from sayso.imports.limits import MAX_FILE_BYTES, MEBIBYTE
 from sayso.imports.parsing.archive import is_archive, unpack_archive
 from sayso.imports.parsing.document import Document
-from sayso.imports.errors import EmptyFileError, FileTooLargeError, NoListFoundError, SpreadsheetWorkbookError, UnsupportedFileTypeError
 from sayso.imports.parsing.rows import check_row_count, clean_row, compute_row_key, merge_row
 from sayso.imports.parsing.types import ImportOptions, ImportRow, ParsedFile
-from sayso.library.types import Category
 from sayso.imports.readers.registry import GENERIC_SOURCES, READERS, detect_source, resolve_source
+from sayso.library.types import Category
 
 _LEGACY_WORKBOOK_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # PDF, RTF, PNG, JPEG, GIF, gzip and HTML.
@@ -52,7 +58,8 @@ def parse_file(document: Document, options: ImportOptions) -> ParsedFile:
 
 def _check_file(data: bytes) -> None:
     if len(data) > MAX_FILE_BYTES:
-        raise FileTooLargeError(f"The file is larger than {MAX_FILE_BYTES // MEBIBYTE} MB."
+        raise FileTooLargeError(
+            f"The file is larger than {MAX_FILE_BYTES // MEBIBYTE} MB."
             " Split it and import each part.",
         )
     if not data.strip():

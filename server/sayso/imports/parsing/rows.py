@@ -4,11 +4,19 @@ import hashlib
 import re
 import unicodedata
 
-from sayso.imports.limits import MAX_ROW_COUNT
 from sayso.imports.errors import TooManyRowsError
+from sayso.imports.limits import MAX_ROW_COUNT
 from sayso.imports.parsing.types import ImportRow
 from sayso.imports.parsing.values import find_imdb_id, join_paragraphs
-from sayso.library.types import MAX_ADDRESS_LENGTH, MAX_CREATOR_LENGTH, MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH, MAX_REASON_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH
+from sayso.library.types import (
+    MAX_ADDRESS_LENGTH,
+    MAX_CREATOR_LENGTH,
+    MAX_NOTE_LENGTH,
+    MAX_PERSON_NAME_LENGTH,
+    MAX_REASON_LENGTH,
+    MAX_TITLE_LENGTH,
+    MAX_URL_LENGTH,
+)
 
 MIN_YEAR = -9999
 MAX_YEAR = 9999
@@ -19,7 +27,8 @@ _INVISIBLE = re.compile("[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]")
 
 def check_row_count(row_count: int) -> None:
     if row_count > MAX_ROW_COUNT:
-        raise TooManyRowsError(f"The file has more than {MAX_ROW_COUNT:,} rows. Split it and import each part.",
+        raise TooManyRowsError(
+            f"The file has more than {MAX_ROW_COUNT:,} rows. Split it and import each part.",
         )
 
 

@@ -7,9 +7,9 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import NamedTuple
 
+from sayso.imports.errors import TooManyColumnsError
 from sayso.imports.limits import MAX_COLUMN_COUNT, MAX_COLUMN_NAME_LENGTH
 from sayso.imports.parsing.delimited import LEADING_RECORD_COUNT, Record
-from sayso.imports.errors import TooManyColumnsError
 
 _NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 
@@ -85,7 +85,8 @@ def build_table(records: list[Record], header_index: int | None) -> Table:
 def name_columns(header: list[str]) -> list[str]:
     """Give every column a unique, non-empty name."""
     if len(header) > MAX_COLUMN_COUNT:
-        raise TooManyColumnsError(f"The file has more than {MAX_COLUMN_COUNT} columns. Delete the unused ones.",
+        raise TooManyColumnsError(
+            f"The file has more than {MAX_COLUMN_COUNT} columns. Delete the unused ones.",
         )
     names: list[str] = []
     for number, cell in enumerate(header, start=1):

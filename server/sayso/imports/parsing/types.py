@@ -44,7 +44,9 @@ MappedField = Literal[
     "link",
 ]
 DateOrder = Literal["dayFirst", "monthFirst"]
-RowFailure = Literal["missing_title", "unsupported_type", "extra_cells", "invalid_record", "premium_required"]
+RowFailure = Literal[
+    "missing_title", "unsupported_type", "extra_cells", "invalid_record", "premium_required"
+]
 RowWarning = Literal["text_shortened", "date_unreadable", "year_unreadable"]
 
 

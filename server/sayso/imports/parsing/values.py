@@ -18,9 +18,23 @@ _CATEGORY_BY_KEY = {
     word: category for category, words in _CATEGORY_WORDS.items() for word in words.split()
 }
 FINISHED_WORDS = frozenset(
-    "done finished complete completed read watched seen listened heard visited been".split()
+    [
+        "done",
+        "finished",
+        "complete",
+        "completed",
+        "read",
+        "watched",
+        "seen",
+        "listened",
+        "heard",
+        "visited",
+        "been",
+    ]
 )
-_AFFIRMATIVE_WORDS = frozenset("yes y true x 1 checked ja oui si sim wahr vrai verdadero".split())
+_AFFIRMATIVE_WORDS = frozenset(
+    ["yes", "y", "true", "x", "1", "checked", "ja", "oui", "si", "sim", "wahr", "vrai", "verdadero"]
+)
 _CHECK_MARKS = tuple("✓✔✅☑☒")
 _VERDICT_BY_KEY: dict[str, Verdict] = {
     "loved": "loved",
@@ -30,7 +44,9 @@ _VERDICT_BY_KEY: dict[str, Verdict] = {
     "notforme": "notForMe",
 }
 # What spreadsheets, databases and people write in a cell that has no value.
-_NULL_MARKERS = frozenset(["", "-", "–", "—", "?", "n/a", "#n/a", "na", "nan", "null", "none", "\\n"])
+_NULL_MARKERS = frozenset(
+    ["", "-", "–", "—", "?", "n/a", "#n/a", "na", "nan", "null", "none", "\\n"]
+)
 
 _WORD = re.compile(r"[^\W_]+")
 # Allows the thousands separator and the decimals that a spreadsheet's number format adds.

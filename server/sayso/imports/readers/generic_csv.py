@@ -60,7 +60,9 @@ def _find_header(records: list[Record]) -> int | None:
         if "title" in get_keys(record) or len(_get_fields(record)) >= 3:
             return index
         if filled_count >= min_filled_count:
-            return index if _is_header(record, leading[index + 1 :]) else _find_title_header(leading)
+            return (
+                index if _is_header(record, leading[index + 1 :]) else _find_title_header(leading)
+            )
     return 0 if leading and _get_fields(leading[0]) else None
 
 

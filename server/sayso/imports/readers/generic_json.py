@@ -4,10 +4,10 @@ from collections.abc import Iterator
 
 from pydantic import JsonValue
 
+from sayso.imports.errors import NoListFoundError
 from sayso.imports.limits import MAX_COLUMN_COUNT
 from sayso.imports.parsing.delimited import Record
 from sayso.imports.parsing.document import Document
-from sayso.imports.errors import NoListFoundError
 from sayso.imports.parsing.json_values import get_entries, get_text
 from sayso.imports.parsing.rows import check_row_count
 from sayso.imports.parsing.table import Table, name_columns, to_key

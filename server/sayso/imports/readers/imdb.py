@@ -3,8 +3,8 @@
 from sayso.imports.parsing.mapping import TableFormat
 from sayso.imports.parsing.table import Cells, to_key
 from sayso.imports.parsing.types import ImportRow
-from sayso.library.types import Category
 from sayso.imports.parsing.values import find_imdb_id, is_finished_status
+from sayso.library.types import Category
 
 # An episode stays an item of its own: unlike in a viewing history, the user chose that episode.
 _CATEGORY_BY_TYPE: dict[str, Category] = {
@@ -17,7 +17,17 @@ _CATEGORY_BY_TYPE: dict[str, Category] = {
     "musicvideo": "music",
 }
 _MOVIE_TYPES = frozenset(
-    "movie featurefilm documentary short shortfilm video tvmovie tvshort tvspecial".split()
+    [
+        "movie",
+        "featurefilm",
+        "documentary",
+        "short",
+        "shortfilm",
+        "video",
+        "tvmovie",
+        "tvshort",
+        "tvspecial",
+    ]
 )
 
 

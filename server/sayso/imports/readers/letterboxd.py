@@ -43,7 +43,9 @@ def read(document: Document, options: ImportOptions) -> ParsedFile:
     if not is_log:
         # watched.csv and watchlist.csv have the same header, so the preview offers the choice.
         is_named_watched = "watched" in document.stem
-        parsed.is_finished = is_named_watched if options.is_finished is None else options.is_finished
+        parsed.is_finished = (
+            is_named_watched if options.is_finished is None else options.is_finished
+        )
     if is_log or parsed.is_finished:
         for row in parsed.rows:
             row.is_done = True

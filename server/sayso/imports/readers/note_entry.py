@@ -4,8 +4,8 @@ import re
 from datetime import UTC, datetime
 
 from sayso.imports.parsing.types import ImportRow, TitleReading
-from sayso.library.types import Category
 from sayso.imports.parsing.values import join_paragraphs, parse_category
+from sayso.library.types import Category
 
 _MARKDOWN_LINK = re.compile(r"\[([^\[\]]++)\]\((https?://(?:[^\s()]|\([^\s()]*+\))++)\)")
 _BARE_LINK = re.compile(r"[<(]?(https?://(?:[^\s()<>]|\([^\s()]*+\))++)[>)]?")

@@ -8,7 +8,6 @@ from sayso.imports.limits import MAX_ROW_COUNT
 from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.rows import check_row_count
 from sayso.imports.parsing.types import ImportOptions, ImportRow, ParsedFile
-from sayso.library.types import Category
 from sayso.imports.parsing.values import (
     FINISHED_WORDS,
     find_category,
@@ -16,6 +15,7 @@ from sayso.imports.parsing.values import (
     split_words,
 )
 from sayso.imports.readers.note_entry import parse_entry
+from sayso.library.types import Category
 
 _MAX_LINE_LENGTH = 4000
 _MAX_LINE_COUNT = 10 * MAX_ROW_COUNT
@@ -31,8 +31,28 @@ _RECOMMENDER_HEADING = re.compile(r"(?:^| )(?i:from|recommended by) ([^\W\d][\w'
 _LIST_PHRASE = re.compile(r"\b(?:to (?:watch|read|see|listen|try|visit|eat)|list|recs)\b")
 # Words that can accompany a category in a heading, such as "My movies to watch".
 _HEADING_WORDS = FINISHED_WORDS | frozenset(
-    "my our to and watch see listen try visit eat go check out list watchlist todo already"
-    " recommended recommendations recs".split()
+    [
+        "my",
+        "our",
+        "to",
+        "and",
+        "watch",
+        "see",
+        "listen",
+        "try",
+        "visit",
+        "eat",
+        "go",
+        "check",
+        "out",
+        "list",
+        "watchlist",
+        "todo",
+        "already",
+        "recommended",
+        "recommendations",
+        "recs",
+    ]
 )
 
 

@@ -6,8 +6,8 @@ import uuid
 
 from lxml import etree
 
-from sayso.imports.parsing.document import Document
 from sayso.imports.errors import MalformedXmlError
+from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.rows import check_row_count
 from sayso.imports.parsing.types import ImportOptions, ImportRow, ParsedFile
 
@@ -41,8 +41,7 @@ def _parse_xml(text: str) -> etree._Element:
     try:
         return etree.fromstring(text.strip().replace("&", "&amp;").encode(), parser)
     except etree.XMLSyntaxError as error:
-        raise MalformedXmlError(f"Invalid XML on line {error.lineno}."
-        ) from error
+        raise MalformedXmlError(f"Invalid XML on line {error.lineno}.") from error
 
 
 def _unescape(value: str) -> str:

@@ -3,8 +3,8 @@
 from collections.abc import Callable
 from typing import NamedTuple
 
-from sayso.imports.parsing.document import Document
 from sayso.imports.errors import SourceMismatchError
+from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.types import ImportOptions, ParsedFile, Source
 from sayso.imports.readers import (
     generic_csv,

@@ -12,7 +12,13 @@ def upgrade() -> None:
     op.create_table(
         "import_jobs",
         sa.Column("id", sa.Uuid(), primary_key=True),
-        sa.Column("owner_id", sa.Uuid(), sa.ForeignKey("users.id", ondelete="CASCADE"), nullable=False, index=True),
+        sa.Column(
+            "owner_id",
+            sa.Uuid(),
+            sa.ForeignKey("users.id", ondelete="CASCADE"),
+            nullable=False,
+            index=True,
+        ),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
         sa.Column("state", sa.Text(), nullable=False),
@@ -27,10 +33,20 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
     )
-    op.create_index("ix_import_jobs_running", "import_jobs", ["updated_at"], postgresql_where=sa.text("state = 'running'"))
+    op.create_index(
+        "ix_import_jobs_running",
+        "import_jobs",
+        ["updated_at"],
+        postgresql_where=sa.text("state = 'running'"),
+    )
     op.create_table(
         "import_batches",
-        sa.Column("job_id", sa.Uuid(), sa.ForeignKey("import_jobs.id", ondelete="CASCADE"), primary_key=True),
+        sa.Column(
+            "job_id",
+            sa.Uuid(),
+            sa.ForeignKey("import_jobs.id", ondelete="CASCADE"),
+            primary_key=True,
+        ),
         sa.Column("start_index", sa.Integer(), primary_key=True),
         sa.Column("created_ids", postgresql.JSONB(), nullable=False),
         sa.Column("failed_rows", postgresql.JSONB(), nullable=False),
@@ -40,7 +56,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "imported_rows",
-        sa.Column("owner_id", sa.Uuid(), sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True),
+        sa.Column(
+            "owner_id", sa.Uuid(), sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+        ),
         sa.Column("row_key", sa.Text(), primary_key=True),
         sa.Column("scheme", sa.Text(), nullable=True),
         sa.Column("item_id", sa.Uuid(), nullable=False),
