@@ -27,6 +27,7 @@ from sayso.core.errors import (
 from sayso.core.runtime import Runtime
 from sayso.core.settings import Settings
 from sayso.imports import router as imports
+from sayso.imports.limits import MAX_BACKUP_BYTES
 from sayso.live import router as live
 from sayso.live.hub import HintHub
 from sayso.premium import router as premium
@@ -68,7 +69,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         BodyLimitMiddleware,
         default_max_bytes=DEFAULT_MAX_BODY_BYTES,
         max_bytes_by_path_prefix={
-            API_PREFIX + path: LARGE_MAX_BODY_BYTES for path in LARGE_BODY_PATHS
+            f"{API_PREFIX}/imports/backup": MAX_BACKUP_BYTES + DEFAULT_MAX_BODY_BYTES,
+            **{API_PREFIX + path: LARGE_MAX_BODY_BYTES for path in LARGE_BODY_PATHS},
         },
     )
     return app

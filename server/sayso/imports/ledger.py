@@ -38,7 +38,7 @@ def get_row_keys(library: LibraryWriter, scheme: str) -> dict[UUID, str]:
     query = select(ImportedRow.item_id, ImportedRow.row_key).where(
         ImportedRow.owner_id == library.owner_id, ImportedRow.scheme == scheme
     )
-    return {item_id: row_key for item_id, row_key in library.session.execute(query)}
+    return dict(library.session.execute(query).all())
 
 
 def record_rows(library: LibraryWriter, entries: Mapping[str, tuple[str | None, UUID]]) -> None:

@@ -41,8 +41,8 @@ class PreviewRow(ApiModel):
 class ImportPreview(ApiModel):
     """A null choice does not apply to the file."""
 
-    columns: list[str] = []
-    mapping: dict[MappedField, str] = {}
+    columns: list[str] = Field(default=[])
+    mapping: dict[MappedField, str] = Field(default={})
     default_category: Category | None = None
     date_order: DateOrder | None = None
     is_finished: bool | None = None

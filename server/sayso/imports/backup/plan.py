@@ -19,6 +19,7 @@ from sayso.imports.plan import PREVIEW_ROW_COUNT, BatchResult
 from sayso.imports.schemas import FailedRow, ImportPreview, PreviewRow
 from sayso.library.duplicates import DuplicateIndex, ItemIdentity
 from sayso.library.ids import derive_default_folder_id, derive_season_id
+from sayso.library.merging import merge_duplicates
 from sayso.library.models import (
     Folder,
     Goal,
@@ -103,6 +104,8 @@ class BackupPlan:
         ]
         notes += self._list_new_recommenders(library, items, existing_items, person_ids)
         restore_records(library, RecommenderNote, notes)
+        # An export made before a sync can hold one catalog entry twice.
+        merge_duplicates(library)
         return added_count
 
     def _find_existing_items(
@@ -117,11 +120,11 @@ class BackupPlan:
             *library.find_by(Item, Item.normalized_title, titles),
             *library.find_by(Item, Item.external_id, external_ids),
         }
-        # Two items of the backup are never duplicates: the user chose to keep both.
-        index = DuplicateIndex(item for item in candidates if item.id not in self._item_ids)
+        index = DuplicateIndex(candidates)
         for item_id, identity in identities.items():
-            if item_id not in existing_items and (duplicate := index.find(identity)):
-                existing_items[item_id] = duplicate
+            # Two items of the backup may share a title: the user chose to keep both.
+            if duplicate := index.find(identity, excluded_ids=self._item_ids):
+                existing_items.setdefault(item_id, duplicate)
         return existing_items
 
     def _build_item_values(

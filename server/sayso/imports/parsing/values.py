@@ -6,6 +6,11 @@ import re
 from sayso.imports.parsing.table import to_key
 from sayso.library.types import Category, Verdict
 
+
+def build_word_set(words: str) -> frozenset[str]:
+    return frozenset(words.split())
+
+
 _CATEGORY_WORDS: dict[Category, str] = {
     "movie": "movie movies film films featurefilm documentary documentaries cinema",
     "tv": "tv tvshow tvshows tvseries show shows series miniseries television anime",
@@ -17,24 +22,10 @@ _CATEGORY_WORDS: dict[Category, str] = {
 _CATEGORY_BY_KEY = {
     word: category for category, words in _CATEGORY_WORDS.items() for word in words.split()
 }
-FINISHED_WORDS = frozenset(
-    [
-        "done",
-        "finished",
-        "complete",
-        "completed",
-        "read",
-        "watched",
-        "seen",
-        "listened",
-        "heard",
-        "visited",
-        "been",
-    ]
+FINISHED_WORDS = build_word_set(
+    "done finished complete completed read watched seen listened heard visited been"
 )
-_AFFIRMATIVE_WORDS = frozenset(
-    ["yes", "y", "true", "x", "1", "checked", "ja", "oui", "si", "sim", "wahr", "vrai", "verdadero"]
-)
+_AFFIRMATIVE_WORDS = build_word_set("yes y true x 1 checked ja oui si sim wahr vrai verdadero")
 _CHECK_MARKS = tuple("✓✔✅☑☒")
 _VERDICT_BY_KEY: dict[str, Verdict] = {
     "loved": "loved",

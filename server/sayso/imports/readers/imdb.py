@@ -3,7 +3,7 @@
 from sayso.imports.parsing.mapping import TableFormat
 from sayso.imports.parsing.table import Cells, to_key
 from sayso.imports.parsing.types import ImportRow
-from sayso.imports.parsing.values import find_imdb_id, is_finished_status
+from sayso.imports.parsing.values import build_word_set, find_imdb_id, is_finished_status
 from sayso.library.types import Category
 
 # An episode stays an item of its own: unlike in a viewing history, the user chose that episode.
@@ -16,18 +16,8 @@ _CATEGORY_BY_TYPE: dict[str, Category] = {
     "podcastepisode": "podcast",
     "musicvideo": "music",
 }
-_MOVIE_TYPES = frozenset(
-    [
-        "movie",
-        "featurefilm",
-        "documentary",
-        "short",
-        "shortfilm",
-        "video",
-        "tvmovie",
-        "tvshort",
-        "tvspecial",
-    ]
+_MOVIE_TYPES = build_word_set(
+    "movie featurefilm documentary short shortfilm video tvmovie tvshort tvspecial"
 )
 
 

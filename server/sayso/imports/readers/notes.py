@@ -10,6 +10,7 @@ from sayso.imports.parsing.rows import check_row_count
 from sayso.imports.parsing.types import ImportOptions, ImportRow, ParsedFile
 from sayso.imports.parsing.values import (
     FINISHED_WORDS,
+    build_word_set,
     find_category,
     parse_category,
     split_words,
@@ -30,29 +31,9 @@ _RULE = re.compile(r"[-=_*~`#| ]*")
 _RECOMMENDER_HEADING = re.compile(r"(?:^| )(?i:from|recommended by) ([^\W\d][\w'’. -]{0,58})$")
 _LIST_PHRASE = re.compile(r"\b(?:to (?:watch|read|see|listen|try|visit|eat)|list|recs)\b")
 # Words that can accompany a category in a heading, such as "My movies to watch".
-_HEADING_WORDS = FINISHED_WORDS | frozenset(
-    [
-        "my",
-        "our",
-        "to",
-        "and",
-        "watch",
-        "see",
-        "listen",
-        "try",
-        "visit",
-        "eat",
-        "go",
-        "check",
-        "out",
-        "list",
-        "watchlist",
-        "todo",
-        "already",
-        "recommended",
-        "recommendations",
-        "recs",
-    ]
+_HEADING_WORDS = FINISHED_WORDS | build_word_set(
+    "my our to and watch see listen try visit eat go check out list watchlist todo already"
+    " recommended recommendations recs"
 )
 
 
