@@ -46,7 +46,7 @@ test('credits', async ({ user, openApp }) => {
 
 test('render error', async ({ openApp }) => {
   const page = await openApp(undefined, {
-    configureServices(services) {
+    configureServices: (services) => {
       services.appleSignIn.isSupported = true;
       services.appleSignIn.Button = () => {
         throw new Error('Render failed');

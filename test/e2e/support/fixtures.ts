@@ -10,7 +10,7 @@ import { TestUser, type UserOptions } from './test-user';
 interface OpenOptions {
   /** A deep link's path, such as /invite/ABCD2345. */
   path?: string;
-  /** Runs in the page at each launch of the app, so it cannot use the test's variables. */
+  /** An arrow function that runs in the page at each launch. It cannot use the test's variables. */
   configureServices?: (services: BrowserServices) => void;
 }
 
