@@ -28,7 +28,7 @@ export interface NameSuggestion {
   line: string;
 }
 
-const MARKER = /(?:^|\s)(?:(?:recommended by|suggested by|rec from|from|via)(?:\s+|$)|@)/gi;
+const MARKER = /(?:^|\s)(?:(?:recommended by|suggested by|rec from|from|via)(?=\s|$)|@)/gi;
 const LEADING_MARKER = /^\s*(from|via)\s+/i;
 const VERB = /\s+(?:recommends|recommended|suggests|suggested|says|said)\s+/i;
 /** Ends a name. A hyphen needs an adjacent space, as in "Sam - great" but not "Mary-Jane". */
@@ -90,13 +90,14 @@ function parseTrailingNames(
       ({ index }) => index >= quotedLength && (isTitleOptional || line.slice(0, index).trim()),
     )
     .flatMap((marker) => {
-      const nameStart = marker.index + marker[0].length;
+      const markerEnd = marker.index + marker[0].length;
+      const nameStart = line.length - line.slice(markerEnd).trimStart().length;
       const known = splitAtKnownPerson(people, line.slice(nameStart));
       const split = known ?? splitAtSeparators(line.slice(nameStart))[0];
       if (!split) return [];
       const title = line.slice(0, marker.index).replace(/(?:\s[-–—]|,)$/, '');
       const range = {
-        start: nameStart - marker[0].trimStart().length,
+        start: markerEnd - marker[0].trimStart().length,
         end: nameStart + split.name.length,
       };
       return createAttribution(title, known?.person ?? null, split.name, split.remainder, range);

@@ -11,15 +11,14 @@ import { createSeasons, setSeasonCount } from '../seasons';
 export type NewItem = Omit<ItemDraft, 'id'>;
 
 /** Fields that only a catalog fills. Those of a group describe one fact and change together. */
-const CATALOG_FIELD_GROUPS = [['artworkUrl'], ['rating', 'ratingSource'], ['trailerUrl']] as const;
-/** Fields that the user can also type or paste. */
-const EDITABLE_FIELD_GROUPS = [
+const CATALOG_FIELD_GROUPS = [
+  ['artworkUrl'],
   ['description'],
-  ['year'],
-  ['creator'],
-  ['address'],
-  ['lat', 'lng'],
+  ['rating', 'ratingSource'],
+  ['trailerUrl'],
 ] as const;
+/** Fields that the user can also type or paste. */
+const EDITABLE_FIELD_GROUPS = [['year'], ['creator'], ['address'], ['lat', 'lng']] as const;
 
 function getMatchFields(entry: CatalogResult) {
   return {

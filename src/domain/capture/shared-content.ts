@@ -55,7 +55,7 @@ function parseCaption(text: string, { category }: SubjectHints): SubjectHints {
     (rest, pattern) => rest.replace(pattern, ''),
     toSingleLine(text),
   );
-  const [, titleBeforeYear, year] = TITLE_WITH_YEAR.exec(caption) ?? [];
+  const [, titleBeforeYear, year] = TITLE_WITH_YEAR.exec(stripQuotes(caption)) ?? [];
   if (titleBeforeYear) return { title: stripQuotes(titleBeforeYear), year: Number(year) };
 
   // Only these sites name a creator, so a film such as "Stand by Me" is left whole.
