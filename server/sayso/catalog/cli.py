@@ -1,5 +1,7 @@
 """The `sayso catalog` commands."""
 
+import asyncio
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -7,6 +9,8 @@ import typer
 from rich.console import Console
 from rich.progress import Progress
 
+from sayso.catalog.artwork.download import Downloader, create_transport, resolve_host
+from sayso.catalog.artwork.fetching import fetch_artwork, forget_failures
 from sayso.catalog.loading.pipeline import load_catalog
 from sayso.catalog.loading.report import DumpFormatError, LoadReport
 from sayso.catalog.readers.formats import DumpFormat
@@ -24,6 +28,8 @@ def load_dump(
     ] = DumpFormat.JSONL,
 ) -> None:
     """Add or update entries from downloaded files, then update the items that users saved."""
+    # Keeps the imported modules out of the many garbage collections that a load triggers.
+    gc.freeze()
     with open_runtime() as runtime:
         try:
             with _create_progress() as progress:
@@ -32,6 +38,36 @@ def load_dump(
             typer.echo(f"Nothing was loaded: {error}", err=True)
             raise typer.Exit(1) from None
         _print_load_report(report)
+        refresh_libraries(runtime)
+
+
+@cli.command("fetch-artwork")
+def fetch_catalog_artwork(
+    limit: Annotated[
+        int, typer.Option(min=0, help="How many of the best-known entries should have artwork.")
+    ] = 10_000,
+    rate: Annotated[float, typer.Option(min=0.01, help="Downloads per second, at most.")] = 2,
+    retry_failed: Annotated[bool, typer.Option(help="Try failed addresses again.")] = False,
+) -> None:
+    """Copy the artwork of saved and best-known entries, then update the items that users saved."""
+    downloader = Downloader(create_transport(), resolve_host)
+    with open_runtime() as runtime:
+        if retry_failed:
+            forget_failures(runtime)
+        with _create_progress() as progress:
+            report = asyncio.run(
+                fetch_artwork(
+                    runtime,
+                    downloader,
+                    popular_count=limit,
+                    downloads_per_second=rate,
+                    progress=progress,
+                )
+            )
+        typer.echo(
+            f"Stored {report.stored_count}, failed {report.failed_count}, "
+            f"postponed {report.postponed_count}."
+        )
         refresh_libraries(runtime)
 
 

@@ -8,13 +8,14 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from sayso.catalog.arrays import format_array
+from sayso.catalog.schemas import Category
 
 
 class EntrySummary(NamedTuple):
     """The fields that decide whether an entry is a given work."""
 
     id: str
-    category: str
+    category: Category
     title: str
     alternative_titles: list[str]
     year: int | None
@@ -34,9 +35,8 @@ _BY_IDENTIFIER = text(f"""
     SELECT query.identifier, {_SUMMARY_COLUMNS}
     FROM unnest(CAST(:identifiers AS text[])) AS query(identifier),
         LATERAL (
-            SELECT entry_id FROM catalog_identifiers WHERE identifier = query.identifier OFFSET 0
-        ) AS match,
-        LATERAL (SELECT * FROM catalog_entries WHERE id = match.entry_id OFFSET 0) AS entry
+            SELECT * FROM catalog_entries WHERE identifiers @> ARRAY[query.identifier] OFFSET 0
+        ) AS entry
 """)
 _BY_TITLE_KEY = text(f"""
     SELECT query.title_key, {_SUMMARY_COLUMNS}
@@ -69,7 +69,7 @@ def find_by_title_keys(
         "categories": format_array(category for category, _ in unique_keys),
         "title_keys": format_array(title_key for _, title_key in unique_keys),
     }
-    entries = defaultdict(list)
+    entries: defaultdict[tuple[str, str], list[EntrySummary]] = defaultdict(list)
     for title_key, *values in session.execute(_BY_TITLE_KEY, parameters).all():
         entry = EntrySummary._make(values)
         entries[entry.category, title_key].append(entry)

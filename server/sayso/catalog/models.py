@@ -30,6 +30,15 @@ class CatalogEntry(Base):
     """One work or place, merged from all its sources."""
 
     __tablename__ = "catalog_entries"
+    __table_args__ = (
+        # A load looks up identifiers by the thousand, and each lookup would scan a pending list.
+        Index(
+            "ix_catalog_entries_identifiers",
+            "identifiers",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     category: Mapped[str]
@@ -51,19 +60,10 @@ class CatalogEntry(Base):
     address: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    identifiers: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    identifiers: Mapped[list[str]] = mapped_column(ARRAY(_BinaryText))
     sources: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # The source of each field that did not come from the first of `sources`.
     field_sources: Mapped[dict[str, str]] = mapped_column(JSONB)
-
-
-class CatalogIdentifier(Base):
-    """The index of `CatalogEntry.identifiers`."""
-
-    __tablename__ = "catalog_identifiers"
-
-    identifier: Mapped[str] = mapped_column(_BinaryText, primary_key=True)
-    entry_id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class CatalogTitle(Base):

@@ -5,7 +5,7 @@ from fastapi.responses import FileResponse
 from sqlalchemy import select
 
 from sayso.catalog.artwork.images import ARTWORK_NAME_PATTERN, get_artwork_key
-from sayso.catalog.credits import get_credit
+from sayso.catalog.credits import list_credits
 from sayso.catalog.entries import get_entries
 from sayso.catalog.matching import find_identified_entry
 from sayso.catalog.models import CatalogSource
@@ -76,9 +76,8 @@ def get_catalog_entry(
 def list_catalog_sources(runtime: CurrentRuntime) -> SourceCredits:
     """List the credits of the sources that have been loaded."""
     with runtime.transaction() as session:
-        source_credits = {get_credit(name) for name in session.scalars(select(CatalogSource.name))}
-    ordered = sorted(source_credits, key=lambda credit: credit.name.casefold())
-    return SourceCredits(sources=[SourceCredit.model_validate(credit) for credit in ordered])
+        source_credits = list_credits(session.scalars(select(CatalogSource.name)))
+    return SourceCredits(sources=list(map(SourceCredit.model_validate, source_credits)))
 
 
 @public_router.get(

@@ -86,7 +86,7 @@ def create_entry(record: SourceRecord, artwork_name: str | None) -> Entry:
         creator=record.creator,
         description=record.description,
         rating=record.rating,
-        rating_source=_name_rating_source(record.rating_source or record.source)
+        rating_source=(record.rating_source or _name_rating_source(record.source))
         if has_rating
         else None,
         rating_votes=record.rating_votes if has_rating else None,

@@ -60,7 +60,6 @@ def build_title_rows(entry: Entry) -> Iterator[TitleRow]:
         terms = set(scope_terms)
         for word in words:
             terms.update(build_prefix_terms(word[:STEM_LENGTH]))
-        spellings = {title_key, title.replace(" ", "")}
         yield TitleRow(
             entry.id,
             position,
@@ -73,7 +72,7 @@ def build_title_rows(entry: Entry) -> Iterator[TitleRow]:
             entry.lat,
             entry.lng,
             format_array(terms),
-            format_array([key for spelling in spellings for key in build_typo_keys(spelling)]),
+            format_array(build_typo_keys(title_key)),
         )
 
 

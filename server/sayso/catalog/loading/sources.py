@@ -20,8 +20,6 @@ class SourceStatistics:
     def add_records(self, records: list[SourceRecord]) -> None:
         for record in records:
             self._credited_sources.add((record.source, record.category))
-            if record.rating_source:
-                self._credited_sources.add((record.rating_source, record.category))
             if record.popularity:
                 key = get_primary_source(record.source), record.category
                 self._histograms[key][compute_bucket(record.popularity)] += 1

@@ -26,26 +26,16 @@ _SELECT_ENTRIES = text(f"""
     ) AS entry
 """)
 _DELETE_ENTRIES = text("""
-    WITH entries AS (
-        DELETE FROM catalog_entries WHERE id = ANY(CAST(:ids AS uuid[])) RETURNING id, identifiers
-    ), titles AS (
-        DELETE FROM catalog_titles WHERE entry_id = ANY(CAST(:ids AS uuid[]))
-    )
-    DELETE FROM catalog_identifiers
-    WHERE (identifier, entry_id) IN (SELECT unnest(identifiers), id FROM entries)
+    WITH titles AS (DELETE FROM catalog_titles WHERE entry_id = ANY(CAST(:ids AS uuid[])))
+    DELETE FROM catalog_entries WHERE id = ANY(CAST(:ids AS uuid[]))
 """)
 _INSERT_ENTRIES = text("""
-    WITH entries AS (
-        INSERT INTO catalog_entries
-        SELECT * FROM json_populate_recordset(CAST(NULL AS catalog_entries), CAST(:rows AS json))
-        RETURNING id, identifiers
-    )
-    INSERT INTO catalog_identifiers (identifier, entry_id)
-    SELECT unnest(identifiers), id FROM entries
+    INSERT INTO catalog_entries
+    SELECT * FROM jsonb_populate_recordset(CAST(NULL AS catalog_entries), CAST(:rows AS jsonb))
 """)
 _INSERT_TITLES = text("""
     INSERT INTO catalog_titles
-    SELECT * FROM json_populate_recordset(CAST(NULL AS catalog_titles), CAST(:rows AS json))
+    SELECT * FROM jsonb_populate_recordset(CAST(NULL AS catalog_titles), CAST(:rows AS jsonb))
 """)
 _SELECT_NEW_STEMS = text(f"""
     SELECT left(word, {STEM_LENGTH}) FROM catalog_titles, string_to_table(words, ' ') AS word

@@ -3,6 +3,7 @@
 import bz2
 import csv
 import gzip
+import json
 import lzma
 import sqlite3
 import tarfile
@@ -34,7 +35,7 @@ _DECOMPRESSORS: dict[str, Callable[[IO[bytes]], BufferedIOBase]] = {
     ".xz": lzma.open,
 }
 _FILE_ERRORS = (
-    *(OSError, EOFError, UnicodeDecodeError, zlib.error, lzma.LZMAError),
+    *(OSError, EOFError, UnicodeDecodeError, json.JSONDecodeError, zlib.error, lzma.LZMAError),
     *(csv.Error, tarfile.TarError, sqlite3.DatabaseError),
 )
 # What parsing raises when a row is not JSON, lacks a field, or has one of another type.
@@ -57,6 +58,20 @@ class ReadContext:
             if path.suffix in _DECOMPRESSORS:
                 file = cast(IO[bytes], stack.enter_context(_DECOMPRESSORS[path.suffix](file)))
             yield file
+
+    @contextmanager
+    def open_member(self, path: Path, member_pattern: str) -> Iterator[IO[bytes]]:
+        """Open the member of the tar archive `path`, or `path` itself if it is no archive."""
+        with self.open_file(path) as file:
+            if not {".tar", ".tgz"} & set(path.suffixes):
+                yield file
+                return
+            with tarfile.open(fileobj=file, mode="r|") as archive:
+                members = (member for member in archive if Path(member.name).match(member_pattern))
+                member_file = next(filter(None, map(archive.extractfile, members)), None)
+                if member_file is None:
+                    raise DumpFormatError(f"{path} has no member named {member_pattern}")
+                yield member_file
 
     def parse_lines(
         self, path: Path, format_name: str, parse: Callable[[bytes], Parsed | None]
@@ -93,11 +108,11 @@ class ReadContext:
 
 
 @contextmanager
-def convert_file_errors(path: Path) -> Iterator[None]:
+def convert_file_errors(path: Path, format_name: str = "readable") -> Iterator[None]:
     try:
         yield
     except _FILE_ERRORS as error:
-        raise DumpFormatError(f"{path} cannot be read: {error}") from error
+        raise DumpFormatError(f"{path} is not {format_name} ({error})") from error
 
 
 def iterate_lines(path: Path, file: IO[bytes]) -> Iterator[bytes]:

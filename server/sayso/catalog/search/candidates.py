@@ -43,16 +43,13 @@ class Candidate(NamedTuple):
 
 def fetch_direct_candidates(connection: Connection, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` as typed, or as a whole with one typo."""
-    title_keys = [query.title_key]
-    if len(query.words) > 1 and _YEAR.fullmatch(query.words[-1]):
-        title_keys.append(build_title_key(" ".join(query.words[:-1])))
-    text = query.compact_text
+    text = query.title_key
     allows_typo = len(text) >= MIN_TYPO_LENGTH and not _LIKE_WILDCARD.search(text)
     lengths = range(len(text) - 1, len(text) + 2) if allows_typo else ()
     parameters = {
         **_build_scope_parameters(query),
         "title_key": query.title_key,
-        "title_keys": title_keys,
+        "title_keys": _list_possible_title_keys(query),
         "typo_probes": [probe for length in lengths for probe in build_typo_probes(text, length)],
         "typo_patterns": build_typo_patterns(text) if allows_typo else [],
         "terms": [*map(build_word_term, _select_indexed_words(query)), *_list_scope_terms(query)],
@@ -84,6 +81,17 @@ def _fetch_candidates(
         for name, value in parameters.items()
     }
     return list(map(Candidate._make, connection.execute(statement, values).all()))
+
+
+def _list_possible_title_keys(query: SearchQuery) -> list[str]:
+    """List the key of `query`, and its keys without a final year or a mistyped leading "the"."""
+    first_word, *other_words = query.words
+    titles = [query.text, query.text.removeprefix("the").lstrip()]
+    if other_words and _YEAR.fullmatch(other_words[-1]):
+        titles.append(" ".join(query.words[:-1]))
+    if other_words and OSA.distance(first_word, "the") == 1:
+        titles.append(" ".join(other_words))
+    return list({build_title_key(title) for title in titles})
 
 
 def _select_indexed_words(query: SearchQuery) -> list[str]:

@@ -9,7 +9,7 @@ from rapidfuzz.distance import OSA
 
 from sayso.catalog.agreement import compute_distance_km
 from sayso.catalog.models import TIER_THRESHOLDS
-from sayso.catalog.normalization import strip_article
+from sayso.catalog.normalization import ARTICLES, strip_article
 from sayso.catalog.search.candidates import Candidate
 from sayso.catalog.search.query import OPTIONAL_WORDS, SearchQuery
 from sayso.catalog.terms import MIN_TYPO_LENGTH
@@ -18,12 +18,16 @@ from sayso.catalog.terms import MIN_TYPO_LENGTH
 class MatchKind(IntEnum):
     """How a candidate matches the query. The value is the bonus."""
 
-    EXACT_TITLE = 72
-    TITLE_WITH_CREATOR_OR_YEAR = 70
-    TITLE_IGNORING_ARTICLE = 60
-    TITLE_PREFIX = 45
-    CREATOR = 44
+    EXACT_TITLE = 80
+    TITLE_WITH_CREATOR_OR_YEAR = 75
+    TITLE_PREFIX_OF_SEVERAL_WORDS = 65
+    TITLE_VARIANT = 50
+    """The title differs in spaces, in numerals or by an article that the query omits."""
+    TITLE_PREFIX = 48
+    CREATOR = 46
+    TITLE_WITHOUT_TYPED_ARTICLE = 35
     MISSPELLED_TITLE = 30
+    TITLE_PREFIX_IGNORING_SPACES = 26
     TITLE_PHRASE = 25
     WORDS = 12
     MISSPELLED_WORDS = -10
@@ -39,7 +43,7 @@ class Match(NamedTuple):
 _WHOLE_TITLE_KINDS = (
     MatchKind.EXACT_TITLE,
     MatchKind.TITLE_WITH_CREATOR_OR_YEAR,
-    MatchKind.TITLE_IGNORING_ARTICLE,
+    MatchKind.TITLE_VARIANT,
 )
 _COVERAGE_BONUS = 15
 _BROAD_QUERY_MAX_LENGTH = 4
@@ -56,7 +60,7 @@ def score_candidates(query: SearchQuery, candidates: Iterable[Candidate]) -> lis
     """Score each of `candidates` that matches `query`, and drop the others."""
     matches = []
     for candidate in candidates:
-        kind = _classify_match(query, candidate)
+        kind = _classify_title_match(query, candidate) or _classify_other_match(query, candidate)
         if kind is not None:
             matches.append(Match(_compute_score(query, candidate, kind), kind, candidate))
     return matches
@@ -100,25 +104,39 @@ def _compute_score(query: SearchQuery, candidate: Candidate, kind: MatchKind) ->
     return _NEARBY_POPULARITY_WEIGHT * candidate.popularity + bonus - penalty
 
 
-def _classify_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
-    compact_title = candidate.title.replace(" ", "")
-    if compact_title == query.compact_text:
+def _classify_title_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
+    """Classify a query that is the title or its beginning, without a mistake."""
+    title = candidate.title
+    if title == query.text:
         return MatchKind.EXACT_TITLE
     if candidate.title_key == query.title_key:
-        return MatchKind.TITLE_IGNORING_ARTICLE
-    if compact_title.startswith(query.compact_text) or candidate.title_key.startswith(
-        query.compact_text
-    ):
-        return MatchKind.TITLE_PREFIX
+        has_extra_article = query.words[0] in ARTICLES and title == strip_article(title)
+        return (
+            MatchKind.TITLE_WITHOUT_TYPED_ARTICLE if has_extra_article else MatchKind.TITLE_VARIANT
+        )
+    if title.startswith(query.text) or strip_article(title).startswith(query.text):
+        has_several_words = len(query.words) > 1
+        return (
+            MatchKind.TITLE_PREFIX_OF_SEVERAL_WORDS if has_several_words else MatchKind.TITLE_PREFIX
+        )
+    return None
+
+
+def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
     missing_words = [word for word in query.required_words if f" {word}" not in candidate.words]
     if not missing_words and _is_title_with_context(query, candidate):
         return MatchKind.TITLE_WITH_CREATOR_OR_YEAR
+    compact_title = candidate.title.replace(" ", "")
+    if compact_title == query.compact_text:
+        return MatchKind.TITLE_VARIANT
     if f" {query.text} " in f" {candidate.creator} ":
         return MatchKind.CREATOR
-    if _is_one_edit_apart(query.compact_text, compact_title) or _is_one_edit_apart(
-        query.compact_text, candidate.title_key
+    if _is_one_edit_apart(query.title_key, candidate.title_key) or _is_one_edit_apart(
+        query.compact_text, compact_title
     ):
         return MatchKind.MISSPELLED_TITLE
+    if candidate.title_key.startswith(query.compact_text):
+        return MatchKind.TITLE_PREFIX_IGNORING_SPACES
     if not missing_words:
         is_phrase = f" {strip_article(query.text)}" in f" {candidate.title}"
         return MatchKind.TITLE_PHRASE if is_phrase else MatchKind.WORDS

@@ -45,8 +45,7 @@ _MISSPELLED_TITLES = f"""
         SELECT * FROM catalog_titles WHERE typo_keys && CAST(:typo_probes AS integer[]) OFFSET 0
     ) AS title
     WHERE category = ANY(CAST(:categories AS text[]))
-        AND (title_key LIKE ANY(CAST(:typo_patterns AS text[]))
-            OR replace(title, ' ', '') LIKE ANY(CAST(:typo_patterns AS text[])))
+        AND title_key LIKE ANY(CAST(:typo_patterns AS text[]))
     ORDER BY popularity DESC LIMIT 10
 """
 

@@ -43,16 +43,17 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
-        sa.Column("identifiers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("identifiers", postgresql.ARRAY(sa.Text(collation="C")), nullable=False),
         sa.Column("sources", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("field_sources", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_entries")),
     )
-    op.create_table(
-        "catalog_identifiers",
-        sa.Column("identifier", sa.Text(collation="C"), nullable=False),
-        sa.Column("entry_id", sa.Uuid(), nullable=False),
-        sa.PrimaryKeyConstraint("identifier", "entry_id", name=op.f("pk_catalog_identifiers")),
+    op.create_index(
+        "ix_catalog_entries_identifiers",
+        "catalog_entries",
+        ["identifiers"],
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "catalog_sources",
@@ -105,6 +106,5 @@ def downgrade() -> None:
     op.drop_table("catalog_titles")
     op.drop_table("catalog_stems")
     op.drop_table("catalog_sources")
-    op.drop_table("catalog_identifiers")
     op.drop_table("catalog_entries")
     op.drop_table("catalog_artwork_failures")
