@@ -28,8 +28,8 @@ def own_runtime():
 @pytest.fixture
 def smtp_server(monkeypatch):
     with run_smtp_server() as server:
-        for name, value in server.get_setting_values().items():
-            monkeypatch.setenv(f"SAYSO_{name.upper()}", str(value))
+        for name, value in server.get_environment().items():
+            monkeypatch.setenv(name, value)
         yield server
 
 
@@ -37,14 +37,6 @@ def break_item_inserts(runtime):
     """PostgreSQL's message for a failed check quotes the whole row."""
     with runtime.transaction() as session:
         session.execute(text("ALTER TABLE items ADD CHECK (false)"))
-
-
-def sign_in(client, smtp_server):
-    client.post("/auth/codes", json={"email": EMAIL}).raise_for_status()
-    code = smtp_server.get_latest_code()
-    token = client.post("/auth/sessions", json={"email": EMAIL, "code": code}).json()["token"]
-    client.headers["Authorization"] = f"Bearer {token}"
-    return code, token
 
 
 def test_logs_hold_no_private_data_even_after_errors(own_runtime, smtp_server, tmp_path):
@@ -55,7 +47,7 @@ def test_logs_hold_no_private_data_even_after_errors(own_runtime, smtp_server, t
         run_api(settings, ["sayso", "serve"], log_path) as (api_url, _),
         create_client(api_url) as client,
     ):
-        code, token = sign_in(client, smtp_server)
+        code, token = smtp_server.sign_in(client, EMAIL)
         smtp_server.behavior = "refuse"
         client.post("/auth/codes", json={"email": EMAIL})
         with open_authenticated_socket(api_url, token):

@@ -72,7 +72,9 @@ class PostgresInstance:
 
 def find_postgres_program(name):
     """Debian keeps the server programs off PATH."""
-    path = shutil.which(name) or max(Path("/usr/lib/postgresql").glob(f"*/bin/{name}"), default=None)
+    path = shutil.which(name) or max(
+        Path("/usr/lib/postgresql").glob(f"*/bin/{name}"), default=None
+    )
     assert path, f"{name} is not on PATH"
     return path
 

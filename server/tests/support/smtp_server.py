@@ -35,6 +35,17 @@ class SmtpServer:
             "mail_sender": "Sayso <codes@example.com>",
         }
 
+    def get_environment(self):
+        return {f"SAYSO_{k.upper()}": str(v) for k, v in self.get_setting_values().items()}
+
+    def sign_in(self, client, email):
+        """Authenticate `client` with a mailed code, and return the code and the token."""
+        client.post("/auth/codes", json={"email": email}).raise_for_status()
+        code = self.get_latest_code()
+        token = client.post("/auth/sessions", json={"email": email, "code": code}).json()["token"]
+        client.headers["Authorization"] = f"Bearer {token}"
+        return code, token
+
 
 @contextmanager
 def run_smtp_server():
