@@ -46,6 +46,12 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
+      // React Navigation is typed through an empty interface; Playwright requires `({}, provide)`.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // tsc reports these, and the rules parse every imported package to do the same.
       'import/namespace': 'off',
       'import/default': 'off',
