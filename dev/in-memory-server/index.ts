@@ -2,6 +2,7 @@ import { addAccountRoutes } from './account-routes';
 import { addCatalogRoutes } from './catalog-routes';
 import { InMemoryServer } from './server';
 import { addSharingRoutes } from './sharing-routes';
+import { addSubscriptionRoutes } from './subscription-routes';
 import { addSyncRoutes } from './sync-routes';
 
 export function createInMemoryServer(): InMemoryServer {
@@ -9,6 +10,7 @@ export function createInMemoryServer(): InMemoryServer {
   addAccountRoutes(server);
   addCatalogRoutes(server, []);
   addSharingRoutes(server);
+  addSubscriptionRoutes(server);
   addSyncRoutes(server);
   return server;
 }

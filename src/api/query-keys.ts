@@ -2,6 +2,7 @@
 export const queryKeys = {
   account: () => ['account'] as const,
   appleSignIn: () => ['appleSignIn'] as const,
+  billingStatus: () => ['billingStatus'] as const,
   catalogEntry: (entryId: string | null) => ['catalogEntry', entryId] as const,
   catalogSearch: (request: object) => ['catalogSearch', request] as const,
   catalogSources: () => ['catalogSources'] as const,

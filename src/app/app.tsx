@@ -2,6 +2,7 @@ import '../../global.css';
 import '@/lib/i18n';
 
 import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,12 +10,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { SessionSwitch } from '@/app/session-switch';
 import { ErrorBoundary } from '@/components/common/error-boundary';
-import { ToastProvider } from '@/components/common/toast-provider';
 import { ServicesProvider } from '@/contexts/services-context';
 import { SessionProvider } from '@/contexts/session-context';
 import { ThemeProvider } from '@/contexts/theme-context';
 import { FONT_FILES } from '@/lib/fonts';
 import type { Services } from '@/services/services';
+
+// Screen hides the splash screen, so no blank frame shows while the local store loads.
+void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -28,9 +31,7 @@ export function App({ services }: { services: Services }) {
             <ThemeProvider>
               <ErrorBoundary crashReporter={services.crashReporter}>
                 <SessionProvider>
-                  <ToastProvider>
-                    <SessionSwitch />
-                  </ToastProvider>
+                  <SessionSwitch />
                 </SessionProvider>
               </ErrorBoundary>
             </ThemeProvider>

@@ -8,6 +8,7 @@ export interface ToastOptions {
 interface Toasts {
   /** Shows a toast in place of the current one and announces it to screen readers. */
   showToast: (toast: ToastOptions) => void;
+  dismissToast: () => void;
 }
 
 export const ToastsContext = createContext<Toasts | null>(null);

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 
 // An undefined locale is the device's.
 const numberFormat = new Intl.NumberFormat();
+const percentFormat = new Intl.NumberFormat(undefined, { style: 'percent' });
 const ratingFormat = new Intl.NumberFormat(undefined, {
   minimumFractionDigits: 1,
   maximumFractionDigits: 1,
@@ -11,6 +12,11 @@ const ratingFormat = new Intl.NumberFormat(undefined, {
 
 export function formatNumber(value: number): string {
   return numberFormat.format(value);
+}
+
+/** Only a `fraction` of 1 reads 100%. */
+export function formatPercent(fraction: number): string {
+  return percentFormat.format(fraction < 1 ? Math.min(fraction, 0.99) : 1);
 }
 
 export function formatRating(rating: number): string {

@@ -5,16 +5,16 @@ import { BackButton } from '@/components/common/back-button';
 import { Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ItemForm } from '@/components/item/item-form';
-import { MissingItem } from '@/components/item/missing-item';
+import { MissingRecord } from '@/components/common/missing-record';
 import { useItem } from '@/hooks/use-library';
 
 export function EditItemScreen({ route }: ScreenProps<'EditItem'>) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['item', 'common']);
   const item = useItem(route.params.itemId);
-  if (!item) return <MissingItem />;
+  if (!item) return <MissingRecord title={t('missing')} />;
   return (
     <Screen>
-      <ScreenHeader title={t('actions.edit')} left={<BackButton />} />
+      <ScreenHeader title={t('common:actions.edit')} left={<BackButton />} />
       <ItemForm item={item} />
     </Screen>
   );

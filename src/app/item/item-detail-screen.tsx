@@ -1,15 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Screen } from '@/components/common/screen';
 import { ItemHeader } from '@/components/item/item-header';
 import { HERO_HEIGHT, ItemHero } from '@/components/item/item-hero';
 import { ItemMenu } from '@/components/item/item-menu';
 import { ItemPanel } from '@/components/item/item-panel';
-import { MissingItem } from '@/components/item/missing-item';
+import { MissingRecord } from '@/components/common/missing-record';
 import { useSheets } from '@/contexts/sheet-context';
 import { useItem } from '@/hooks/use-library';
 import { GUTTER } from '@/lib/theme';
@@ -19,12 +18,11 @@ const OPAQUE_HEADER_OFFSET = HERO_HEIGHT - 116;
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const { t } = useTranslation('item');
   const { showSheet } = useSheets();
   const item = useItem(route.params.itemId);
   const [isScrolled, setIsScrolled] = useState(false);
-  // After Delete the screen is no longer focused, but still visible while it slides away.
-  if (!item) return isFocused ? <MissingItem /> : <Screen />;
+  if (!item) return <MissingRecord title={t('missing')} />;
 
   return (
     <View className="flex-1 bg-background">

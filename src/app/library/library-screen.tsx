@@ -14,7 +14,7 @@ import { ItemList } from '@/components/library/item-list';
 import { LibraryHeader } from '@/components/library/library-header';
 import { LibrarySummary } from '@/components/library/library-summary';
 import { LibraryToolbar } from '@/components/library/library-toolbar';
-import { LockedPlacesNotice } from '@/components/library/locked-places-notice';
+import { LockedNotice } from '@/components/premium/locked-notice';
 import { NoMatches } from '@/components/library/no-matches';
 import { SelectionBar } from '@/components/library/selection-bar';
 import { SelectionHeader } from '@/components/library/selection-header';
@@ -113,7 +113,7 @@ export function LibraryScreen({ route }: ScreenProps<'Library'>) {
         ListHeaderComponent={
           filter.category === 'place' && !isPremium ? (
             <View className="pb-2">
-              <LockedPlacesNotice />
+              <LockedNotice subject="places" />
             </View>
           ) : null
         }

@@ -1,5 +1,12 @@
-import { Screen } from '@/components/common/screen';
+import { useTranslation } from 'react-i18next';
 
-export function RankedListScreen() {
-  return <Screen />;
+import type { ScreenProps } from '@/app/navigation/routes';
+import { MissingRecord } from '@/components/common/missing-record';
+import { RankedListView } from '@/components/lists/ranked-list-view';
+import { useLibrary } from '@/hooks/use-library';
+
+export function RankedListScreen({ route }: ScreenProps<'RankedList'>) {
+  const { t } = useTranslation('premium');
+  const list = useLibrary((library) => library.rankedLists.get(route.params.listId));
+  return list ? <RankedListView list={list} /> : <MissingRecord title={t('rankedLists.missing')} />;
 }

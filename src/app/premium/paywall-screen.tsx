@@ -1,5 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BackButton } from '@/components/common/back-button';
 import { Screen } from '@/components/common/screen';
+import { ScreenScrollView } from '@/components/common/screen-scroll-view';
+import { CoverFan } from '@/components/cover/cover-fan';
+import { PurchasePanel } from '@/components/premium/purchase-panel';
+import { TierTable } from '@/components/premium/tier-table';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { usePaywall } from '@/contexts/paywall-context';
+import { useIsPremium, useUser } from '@/contexts/session-context';
+import { formatDate } from '@/lib/format';
+
+const COVERS = [
+  { category: 'movie', paletteIndex: 3 },
+  { category: 'place', paletteIndex: 1 },
+  { category: 'book', paletteIndex: 4 },
+] as const;
 
 export function PaywallScreen() {
-  return <Screen />;
+  const { t } = useTranslation('premium');
+  const { premiumUntil } = useUser();
+  const isPremium = useIsPremium();
+  const { completePaywall } = usePaywall();
+
+  return (
+    <Screen>
+      <View className="flex-1">
+        <View className="absolute left-4 top-2 z-10">
+          <BackButton kind="close" />
+        </View>
+        <ScreenScrollView>
+          <View className="items-center gap-0.5 pt-6">
+            <CoverFan covers={COVERS} coverWidth={72} />
+            <Text role="heading" variant="title" className="pt-2 text-center">
+              {t('paywall.title')}
+            </Text>
+            <Text className="text-center text-muted-foreground">
+              {isPremium && premiumUntil
+                ? t('paywall.activeUntil', { date: formatDate(premiumUntil) })
+                : t('paywall.tagline')}
+            </Text>
+          </View>
+          <TierTable />
+          {isPremium ? (
+            <Button size="large" label={t('paywall.continue')} onPress={completePaywall} />
+          ) : (
+            <PurchasePanel />
+          )}
+          <Text variant="metadata" className="text-center">
+            {t('paywall.afterLapse')}
+          </Text>
+        </ScreenScrollView>
+      </View>
+    </Screen>
+  );
 }

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { Sheet } from '@/components/common/sheet';
 import { SheetsContext, type SheetOptions } from '@/contexts/sheet-context';
+import { useToast } from '@/contexts/toast-context';
 
 interface OpenSheet {
   id: number;
@@ -15,6 +16,7 @@ interface OpenSheet {
 /** Renders a stack of bottom sheets above `children`. */
 export function SheetProvider({ children }: { children: ReactNode }) {
   const [openSheets, setOpenSheets] = useState<OpenSheet[]>([]);
+  const { dismissToast } = useToast();
   const lastId = useRef(0);
 
   const sheets = useMemo(() => {
@@ -29,13 +31,15 @@ export function SheetProvider({ children }: { children: ReactNode }) {
         onClosed?.();
       };
       Keyboard.dismiss();
+      // A toast would cover the sheet's main button.
+      dismissToast();
       setOpenSheets((current) => [
         ...current,
         { id, content, isClosing: false, startClosing, finishClosing },
       ]);
     }
     return { showSheet };
-  }, []);
+  }, [dismissToast]);
 
   return (
     <SheetsContext value={sheets}>

@@ -15,7 +15,7 @@ const TAB_BAR_CLEARANCE = 72;
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const toasts = useMemo(() => ({ showToast: setToast }), []);
+  const toasts = useMemo(() => ({ showToast: setToast, dismissToast: () => setToast(null) }), []);
   const bottom = insets.bottom + TAB_BAR_CLEARANCE;
 
   useEffect(() => {
@@ -37,7 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       >
         {toast && (
           <Animated.View entering={FadeInDown.duration(180)}>
-            <Toast {...toast} onDismiss={() => setToast(null)} />
+            <Toast {...toast} onDismiss={toasts.dismissToast} />
           </Animated.View>
         )}
       </KeyboardStickyView>

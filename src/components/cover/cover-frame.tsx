@@ -25,6 +25,9 @@ export function CoverFrame({ width, isRaised = false, children }: CoverFrameProp
       <View className="flex-1 overflow-hidden" style={{ borderRadius }}>
         {children}
       </View>
+      {isRaised && (
+        <View className="absolute inset-0 border border-white/15" style={{ borderRadius }} />
+      )}
     </View>
   );
 }

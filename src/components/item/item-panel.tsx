@@ -7,7 +7,7 @@ import { ItemDetails } from '@/components/item/item-details';
 import { ItemTitle } from '@/components/item/item-title';
 import { RecommenderCard } from '@/components/item/recommender-card';
 import { SeasonsCard } from '@/components/item/seasons-card';
-import { LockedPlacesNotice } from '@/components/library/locked-places-notice';
+import { LockedNotice } from '@/components/premium/locked-notice';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { PressableCard } from '@/components/ui/pressable-card';
@@ -32,7 +32,7 @@ export function ItemPanel({ item }: { item: Item }) {
     <View className="-mt-7 gap-3 rounded-t-[28px] bg-background px-4">
       <ItemTitle item={item} />
       <ItemActionBar item={item} />
-      {isLocked && <LockedPlacesNotice />}
+      {isLocked && <LockedNotice subject="places" />}
       <RecommenderCard item={item} />
       {item.note ? (
         <PressableCard

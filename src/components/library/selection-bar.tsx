@@ -4,15 +4,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useBulkActions } from '@/hooks/use-bulk-actions';
 import { useLibrary } from '@/hooks/use-library';
 import { cn } from '@/lib/cn';
-import { SHADOWS } from '@/lib/theme';
 
 interface SelectionBarProps {
   itemIds: readonly string[];
@@ -50,11 +48,7 @@ export function SelectionBar({ itemIds, onApplied }: SelectionBarProps) {
   ];
 
   return (
-    <Card
-      role="toolbar"
-      className="absolute inset-x-4 bottom-3 flex-row p-1"
-      style={{ boxShadow: SHADOWS.raised }}
-    >
+    <View role="toolbar" className="flex-row border-t border-border bg-card p-1">
       {actions.map(({ label, icon, isEnabled, isDestructive, onPress }) => (
         <Pressable
           key={label}
@@ -78,6 +72,6 @@ export function SelectionBar({ itemIds, onApplied }: SelectionBarProps) {
           </Text>
         </Pressable>
       ))}
-    </Card>
+    </View>
   );
 }

@@ -5,16 +5,16 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { usePaywall } from '@/contexts/paywall-context';
 
-/** Explains why saved places cannot be edited after Premium has ended. */
-export function LockedPlacesNotice() {
-  const { t } = useTranslation('library');
+/** Explains why records cannot be edited after Premium has ended. */
+export function LockedNotice({ subject }: { subject: 'places' | 'rankedList' | 'folders' }) {
+  const { t } = useTranslation('premium');
   const { openPaywall } = usePaywall();
   return (
     <Card className="px-3 py-1">
       <ListRow
         icon={Lock}
-        title={t('lockedPlaces.title')}
-        subtitle={t('lockedPlaces.message')}
+        title={t(`locked.${subject}`)}
+        subtitle={t('locked.message')}
         onPress={() => openPaywall()}
       />
     </Card>
