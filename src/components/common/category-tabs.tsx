@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { CATEGORIES } from '@/domain/categories';
@@ -18,9 +19,19 @@ interface CategoryTabsProps {
 /** Spans the full screen width. A locked tab still calls `onChange`, so it can lead to the paywall. */
 export function CategoryTabs({ value, onChange, isPremium }: CategoryTabsProps) {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [tabCenters, setTabCenters] = useState<Partial<Record<Category, number>>>({});
+  const selectedCenter = (value && tabCenters[value]) ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
   return (
     <View role="tablist">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -44,6 +55,12 @@ export function CategoryTabs({ value, onChange, isPremium }: CategoryTabsProps) 
               icon={isLocked ? Lock : CATEGORY_ICONS[category]}
               isSelected={value === category}
               onPress={() => onChange(category)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabCenters((centers) => ({
+                  ...centers,
+                  [category]: layout.x + layout.width / 2,
+                }))
+              }
             />
           );
         })}
