@@ -50,6 +50,8 @@ export function useCaptureInput(initialText = '', initialCategory: Category | nu
     /** A link that is being typed by hand stays in the text, since it may be incomplete. */
     changeText: (text: string) =>
       setInput((current) => {
+        // Clearing a title that came from a link also discards that link.
+        if (text === '' && current.pasted?.line) return { ...current, ...EMPTY_INPUT };
         const isPaste = Math.abs(text.length - current.text.length) > 1;
         return (isPaste && applyPaste(current, text)) || { ...current, text };
       }),

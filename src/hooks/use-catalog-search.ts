@@ -81,9 +81,11 @@ export function useCatalogSearch(request: SearchRequest): CatalogSearch {
   }
 
   const status = getStatus();
+  const loadedResults = status === 'loaded' && data ? data.results : [];
   return {
     status,
-    results: status === 'loaded' && data ? data.results : [],
+    // A lookup is not scoped by category, so it can return a place to a free account.
+    results: loadedResults.filter((result) => !isCategoryLocked(result.category, isPremium)),
     retry: () => void refetch(),
   };
 }

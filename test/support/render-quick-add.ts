@@ -42,5 +42,7 @@ export const enterLine = (text: string) => fillField('What was recommended?', te
 
 /** Closes the open sheet without a button, as a swipe or the back gesture does. */
 export async function dismissSheet() {
-  await fireEvent(screen.getByLabelText('What did they say?'), 'accessibilityEscape');
+  const [dialog] = screen.container.queryAll(({ props }) => props.role === 'dialog');
+  if (!dialog) throw new Error('No sheet is open');
+  await fireEvent(dialog, 'accessibilityEscape');
 }

@@ -57,6 +57,8 @@ export function QuickAddScreen({ route: { params = {} } }: ScreenProps<'QuickAdd
 
   /** A folder's or a person's screen lists the new item itself. */
   function showSavedItem(itemId: string): void {
+    // An incoming share can have opened another Quick Add above this one.
+    if (!navigation.isFocused()) return;
     if (params.folderId || params.personId) navigation.goBack();
     else
       navigation.dispatch(

@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { RemovableChip } from '@/components/capture/removable-chip';
 import { Avatar } from '@/components/ui/avatar';
@@ -32,7 +32,12 @@ export function CaptureChips({
   const { t } = useTranslation('capture');
   if (!preselectedPerson && !link && suggestions.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 px-4">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-1.5 px-4"
+    >
       {preselectedPerson && (
         <RemovableChip
           text={t('quickAdd.from', { name: preselectedPerson.name })}
@@ -60,6 +65,6 @@ export function CaptureChips({
           onRemove={onRemoveLink}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

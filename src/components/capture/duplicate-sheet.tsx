@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ItemSheetHeader } from '@/components/common/item-sheet-header';
 import { Button } from '@/components/ui/button';
@@ -6,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useCurrentSheet } from '@/contexts/sheet-context';
 import type { Item } from '@/domain/records';
 import { describeSubject } from '@/lib/describe-subject';
+import { formatTimeAgo } from '@/lib/format';
 
 interface DuplicateSheetProps {
   /** The saved item with the same title. */
@@ -28,9 +30,15 @@ export function DuplicateSheet({
   return (
     <>
       <ItemSheetHeader subject={item} status={t('duplicate.status')} title={item.title} />
-      <Text className="text-muted-foreground">
-        {t('duplicate.typedMessage', { description: describeSubject(item) })}
-      </Text>
+      <View className="gap-0.5">
+        <Text variant="bodyStrong">{t('duplicate.question')}</Text>
+        <Text variant="metadata">
+          {t('duplicate.savedAs', {
+            description: describeSubject(item),
+            timeAgo: formatTimeAgo(item.createdAt),
+          })}
+        </Text>
+      </View>
       <Button
         size="large"
         label={t(canAddDetails ? 'duplicate.addDetails' : 'duplicate.open')}

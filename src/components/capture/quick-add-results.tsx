@@ -1,17 +1,22 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CatalogResult } from '@/api/catalog';
 import { ResultCard } from '@/components/capture/result-card';
 import { ResultStatus } from '@/components/capture/result-status';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { toNewItem } from '@/domain/capture/catalog-match';
 import { useSavedEntryIds } from '@/hooks/use-saved-entry-ids';
 import { useSendItem } from '@/hooks/use-send-item';
 import { describeSubject } from '@/lib/describe-subject';
+
+/** Keeps "Save as typed", which follows the results, within one swipe. */
+const COLLAPSED_RESULT_COUNT = 6;
 
 interface QuickAddResultsProps {
   results: CatalogResult[];
@@ -22,8 +27,12 @@ export function QuickAddResults({ results, onSave }: QuickAddResultsProps) {
   const { t } = useTranslation('capture');
   const savedEntryIds = useSavedEntryIds();
   const sendItem = useSendItem();
+  const [expandedFirstId, setExpandedFirstId] = useState<string>();
+  // A new first result means a new search, which starts collapsed.
+  const isExpanded = expandedFirstId === results[0]?.id;
+  const shownResults = isExpanded ? results : results.slice(0, COLLAPSED_RESULT_COUNT);
 
-  return results.map((result) => {
+  function renderResult(result: CatalogResult) {
     const isSaved = savedEntryIds.has(result.id);
     return (
       <ResultCard
@@ -56,5 +65,18 @@ export function QuickAddResults({ results, onSave }: QuickAddResultsProps) {
         onPress={() => onSave(result)}
       />
     );
-  });
+  }
+
+  return (
+    <>
+      {shownResults.map(renderResult)}
+      {shownResults.length < results.length && (
+        <Button
+          variant="link"
+          label={t('quickAdd.showMore')}
+          onPress={() => setExpandedFirstId(results[0]?.id)}
+        />
+      )}
+    </>
+  );
 }

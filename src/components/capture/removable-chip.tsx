@@ -18,7 +18,7 @@ export function RemovableChip({ text, label, leading, onRemove }: RemovableChipP
     <Pressable
       role="button"
       aria-label={label}
-      className="max-w-full py-1 active:opacity-70"
+      className="max-w-[240px] py-1 active:opacity-70"
       onPress={onRemove}
     >
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-primary bg-primary-soft py-1 pl-1.5 pr-3">

@@ -62,7 +62,12 @@ export function SaveAsTyped({
   }
 
   return (
-    <>
+    <DashedAction
+      icon={PenLine}
+      title={t(hasResults ? 'typed.saveInstead' : 'typed.save', { title })}
+      hint={t('typed.hint')}
+      onPress={submitTitle}
+    >
       {category === 'place' && (
         <TextField
           isLabelHidden
@@ -73,15 +78,10 @@ export function SaveAsTyped({
           error={parsedAddress.error?.issues[0]?.message}
           autoCapitalize="words"
           returnKeyType="done"
+          className="px-3 pb-3"
           onChangeText={onChangeAddress}
         />
       )}
-      <DashedAction
-        icon={PenLine}
-        title={t(hasResults ? 'typed.saveInstead' : 'typed.save', { title })}
-        hint={t('typed.hint')}
-        onPress={submitTitle}
-      />
-    </>
+    </DashedAction>
   );
 }

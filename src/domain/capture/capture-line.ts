@@ -53,10 +53,21 @@ function splitAtSeparators(text: string): NameSplit[] {
     .filter(({ name }) => name.length <= 2 * LIMITS.personName);
 }
 
+/** A line is parsed at every keystroke, with the same `people` array. */
+const nameIndexes = new WeakMap<readonly Person[], Map<string, Person>>();
+
+/** Keys each person by folded name and by lowercase name, so "Jose" and "José" stay distinct. */
+function indexByName(people: readonly Person[]): Map<string, Person> {
+  return new Map([
+    ...people.map((person) => [foldText(person.name), person] as const),
+    ...people.map((person) => [person.name.toLowerCase(), person] as const),
+  ]);
+}
+
 function findPerson(people: readonly Person[], name: string): Person | undefined {
-  const key = foldText(name.trim());
-  const matches = people.filter((person) => foldText(person.name) === key);
-  return matches.find((person) => person.name.toLowerCase() === name.toLowerCase()) ?? matches[0];
+  const index = nameIndexes.get(people) ?? indexByName(people);
+  nameIndexes.set(people, index);
+  return index.get(name.trim().toLowerCase()) ?? index.get(foldText(name.trim()));
 }
 
 /** Prefers the longest name, since a name can contain a separator: "Dr. Rao". */

@@ -13,7 +13,8 @@ export interface SharedContent extends SubjectHints {
   comment?: string;
 }
 
-const LINK = /(https?:\/\/\S+)|(?:[a-z\d-]+\.)+[a-z]{2,}\/\S+/i;
+// The lookbehind keeps matching linear: a host name is tried only from its first character.
+const LINK = /(https?:\/\/\S+)|(?<![a-z\d.-])(?:[a-z\d-]+\.)+[a-z]{2,}\/\S+/i;
 const ATTRIBUTION = /^(?:from|via) /i;
 
 /** The wording that other apps put around a title when they share it. */

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { toNewItem } from '@/domain/capture/catalog-match';
+import { addCatalogRoutes } from '@dev/in-memory-server/catalog-routes';
 import { HttpError } from '@dev/in-memory-server/router';
 import { createCatalogEntry, DUNE_2021 } from '@test/support/catalog-entries';
 import { pressButton, pressTab, setOnline } from '@test/support/render-app';
@@ -33,6 +34,17 @@ describe('searching', () => {
 
     expect(screen.queryByText('Slow')).toBeNull();
     expect(await findButton(SAVE_DUNE)).toBeOnTheScreen();
+  });
+
+  test('shows the results after the sixth on request', async () => {
+    const { server } = await renderQuickAdd();
+    addCatalogRoutes(
+      server,
+      Array.from({ length: 7 }, (_, index) => createCatalogEntry({ title: `Saw ${index + 1}` })),
+    );
+    await enterLine('saw');
+    await pressButton('Show more results');
+    expect(await findButton(/^Save Saw 7/)).toBeOnTheScreen();
   });
 
   test('retries a failed search', async () => {
@@ -182,6 +194,13 @@ describe('links', () => {
     await pressButton(SAVE_DUNE);
     await dismissSheet();
     expect(await screen.findByText('Catch it in one line')).toBeOnTheScreen();
+  });
+
+  test('clearing the title of a link removes the link', async () => {
+    await renderQuickAdd();
+    await enterLine('https://letterboxd.com/film/dune-2021/');
+    await pressButton('Clear');
+    expect(screen.queryByText('letterboxd.com')).toBeNull();
   });
 
   test('an incoming share opens Quick Add with the shared item first', async () => {
