@@ -11,20 +11,23 @@ export interface HighlightedTextInputProps extends Omit<TextInputProps, 'childre
 
 export type HighlightedTextInputComponent = ComponentType<HighlightedTextInputProps>;
 
-/** A native input takes styled text as its children, in place of `value`. */
+/**
+ * A native input takes styled text as children, in place of `value`. Plain text still uses `value`,
+ * because only `value` reverts an edit that leaves the rendered text unchanged.
+ */
 export function HighlightedTextInput({
   value,
   highlight,
   highlightStyle,
   ...props
 }: HighlightedTextInputProps) {
-  const { start, end } = highlight ?? { start: 0, end: 0 };
+  if (!highlight) return <TextInput value={value} {...props} />;
   return (
     <TextInput {...props}>
       <Text>
-        {value.slice(0, start)}
-        {highlight && <Text style={highlightStyle}>{value.slice(start, end)}</Text>}
-        {value.slice(end)}
+        {value.slice(0, highlight.start)}
+        <Text style={highlightStyle}>{value.slice(highlight.start, highlight.end)}</Text>
+        {value.slice(highlight.end)}
       </Text>
     </TextInput>
   );
