@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ImportDraft } from '@/domain/import-draft';
 import type { SortOrder } from '@/domain/library-query';
 import type { Category } from '@/domain/records';
 
@@ -15,6 +16,7 @@ export interface Preferences {
   reviewRequestedVersion: string | null;
   /** Messages typed in the Send sheet and not yet sent. */
   sendDrafts: Record<string, string>;
+  importDraft: ImportDraft | null;
   lastRecommender: { personId: string; savedAt: string } | null;
 }
 
@@ -25,6 +27,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   checkOffCount: 0,
   reviewRequestedVersion: null,
   sendDrafts: {},
+  importDraft: null,
   lastRecommender: null,
 };
 

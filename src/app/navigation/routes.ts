@@ -19,6 +19,7 @@ export type StackParams = {
   EditItem: { itemId: string };
   Person: { personId: string };
   Import: { jobId?: string } | undefined;
+  ImportReview: { jobId: string };
   Folders: undefined;
   Folder: { folderId: string };
   RankedList: { listId: string };

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { FindDetailsScreen } from '@/app/capture/find-details-screen';
 import { QuickAddScreen } from '@/app/capture/quick-add-screen';
+import { ImportReviewScreen } from '@/app/imports/import-review-screen';
 import { ImportScreen } from '@/app/imports/import-screen';
 import { EditItemScreen } from '@/app/item/edit-item-screen';
 import { ItemDetailScreen } from '@/app/item/item-detail-screen';
@@ -27,6 +28,7 @@ export function StackNavigator() {
       <Stack.Screen name="FindDetails" component={FindDetailsScreen} />
       <Stack.Screen name="Person" component={PersonScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
       <Stack.Screen name="Folders" component={FoldersScreen} />
       <Stack.Screen name="Folder" component={FolderScreen} />
       <Stack.Screen name="RankedList" component={RankedListScreen} />
