@@ -28,7 +28,13 @@ export function addImportJob(account: ServerAccount, fields: Partial<ImportJob> 
     failed: 0,
     isUndone: false,
     createdAt: new Date().toISOString(),
-    corrections: { source: null, defaultCategory: null, mapping: {}, dateOrder: null, isFinished: null },
+    corrections: {
+      source: null,
+      defaultCategory: null,
+      mapping: {},
+      dateOrder: null,
+      isFinished: null,
+    },
     preview: {
       columns: ['Name', 'Who'],
       mapping: { title: 'Name' },
@@ -57,7 +63,9 @@ function getJob({ account, params }: PrivateRequest): ImportJob {
 
 export function addImportRoutes(server: InMemoryServer): void {
   server.addRoute('POST', '/imports', ({ account }) => addImportJob(account));
-  server.addRoute('POST', '/imports/backup', ({ account }) => addImportJob(account, { source: 'sayso' }));
+  server.addRoute('POST', '/imports/backup', ({ account }) =>
+    addImportJob(account, { source: 'sayso' }),
+  );
   server.addRoute('GET', '/imports', ({ account }) => ({
     imports: getImportJobs(account).filter(({ state }) => state !== 'parsing'),
   }));
@@ -66,6 +74,10 @@ export function addImportRoutes(server: InMemoryServer): void {
     const job = getJob(request);
     return Object.assign(job, { corrections: { ...job.corrections, ...request.body } });
   });
-  server.addRoute('POST', '/imports/{id}/start', (request) => Object.assign(getJob(request), { state: 'running' }));
-  server.addRoute('POST', '/imports/{id}/undo', (request) => Object.assign(getJob(request), { isUndone: true }));
+  server.addRoute('POST', '/imports/{id}/start', (request) =>
+    Object.assign(getJob(request), { state: 'running' }),
+  );
+  server.addRoute('POST', '/imports/{id}/undo', (request) =>
+    Object.assign(getJob(request), { isUndone: true }),
+  );
 }

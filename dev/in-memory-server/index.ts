@@ -1,5 +1,6 @@
 import { addAccountRoutes } from './account-routes';
 import { addCatalogRoutes } from './catalog-routes';
+import { addImportRoutes } from './import-routes';
 import { InMemoryServer } from './server';
 import { addSharingRoutes } from './sharing-routes';
 import { addSubscriptionRoutes } from './subscription-routes';
@@ -9,6 +10,7 @@ export function createInMemoryServer(): InMemoryServer {
   const server = new InMemoryServer();
   addAccountRoutes(server);
   addCatalogRoutes(server, []);
+  addImportRoutes(server);
   addSharingRoutes(server);
   addSubscriptionRoutes(server);
   addSyncRoutes(server);

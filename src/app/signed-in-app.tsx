@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 
 import { IncomingShareListener } from '@/app/capture/incoming-share-listener';
+import { ImportUploadListener } from '@/app/imports/import-upload-listener';
 import { linking } from '@/app/navigation/linking';
 import { StackNavigator } from '@/app/navigation/stack-navigator';
 import { useNavigationTheme } from '@/app/navigation/use-navigation-theme';
@@ -17,6 +18,7 @@ export function SignedInApp() {
           <SheetProvider>
             <StackNavigator />
             <IncomingShareListener />
+            <ImportUploadListener />
             <ReceiptSync />
           </SheetProvider>
         </ToastProvider>

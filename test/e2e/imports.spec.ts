@@ -53,12 +53,19 @@ async function saveEveryKindOfRecord(user: TestUser): Promise<void> {
   await user.saveRecord('rankedList', { name: 'Best', itemIds: [showId, itemId] });
 }
 
-test('acceptance check 10: ten rows with two duplicates and one without a title', async ({ user, openApp }) => {
+test('acceptance check 10: ten rows with two duplicates and one without a title', async ({
+  user,
+  openApp,
+}) => {
   const titles = ['Heat', 'Alien', 'Roma', 'Heat', 'Okja', '', 'Klaus', 'Alien', 'Duel', 'Piku'];
   const page = await openApp(user);
   await openImport(page);
 
-  await chooseFile(page, 'list.csv', ['Title,Category', ...titles.map((title) => `${title},movie`)].join('\n'));
+  await chooseFile(
+    page,
+    'list.csv',
+    ['Title,Category', ...titles.map((title) => `${title},movie`)].join('\n'),
+  );
   await startImport(page);
 
   for (const name of ['Added: 7', 'Skipped: 2', 'Failed: 1']) {
@@ -81,7 +88,9 @@ test('the chosen column and category are imported', async ({ user, openApp }) =>
   await expect(page.getByRole('button', { name: 'Category, Books' })).toBeVisible();
   await startImport(page);
 
-  expect(await user.getItems()).toMatchObject([{ title: 'My First Book', category: 'book', note: 'Borrowed' }]);
+  expect(await user.getItems()).toMatchObject([
+    { title: 'My First Book', category: 'book', note: 'Borrowed' },
+  ]);
 });
 
 test('an unmatched note gets its details from the review list', async ({ user, openApp }) => {
@@ -127,8 +136,14 @@ test('a failed upload is retried after a restart', async ({ user, openApp }) => 
   await expect(page.getByRole('button', { name: 'Import 1 row' })).toBeVisible();
 });
 
-test('an export imported into a new account gives an equal library', async ({ createUser, openApp }) => {
-  const [owner, newcomer] = await Promise.all([createUser({ isPremium: true }), createUser({ isPremium: true })]);
+test('an export imported into a new account gives an equal library', async ({
+  createUser,
+  openApp,
+}) => {
+  const [owner, newcomer] = await Promise.all([
+    createUser({ isPremium: true }),
+    createUser({ isPremium: true }),
+  ]);
   await saveEveryKindOfRecord(owner);
   const ownerPage = await openApp(owner);
   const backup = await exportLibrary(ownerPage, /^Full backup/);
@@ -141,8 +156,17 @@ test('an export imported into a new account gives an equal library', async ({ cr
   expect(await getComparableLibrary(newcomer)).toEqual(await getComparableLibrary(owner));
 });
 
-test('a CSV export is read back with its formulas as text', async ({ user, createUser, openApp }) => {
-  const fields = { title: '=1+1', note: '- First\n- Second', verdict: 'notForMe', status: 'done' } as const;
+test('a CSV export is read back with its formulas as text', async ({
+  user,
+  createUser,
+  openApp,
+}) => {
+  const fields = {
+    title: '=1+1',
+    note: '- First\n- Second',
+    verdict: 'notForMe',
+    status: 'done',
+  } as const;
   await user.saveItem({ ...fields, category: 'book' });
   const csv = await exportLibrary(await openApp(user), /^Spreadsheet/);
   const newcomer = await createUser();

@@ -27,7 +27,11 @@ export function ImportReviewScreen({ route }: ScreenProps<'ImportReview'>) {
       {!query.data ? (
         <JobPlaceholder error={query.error} onRetry={() => void query.refetch()} />
       ) : itemIds.length === 0 ? (
-        <EmptyState icon={CircleCheck} title={t('review.emptyTitle')} message={t('review.emptyMessage')}>
+        <EmptyState
+          icon={CircleCheck}
+          title={t('review.emptyTitle')}
+          message={t('review.emptyMessage')}
+        >
           <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
         </EmptyState>
       ) : (

@@ -38,7 +38,12 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
     <Screen>
       <ScreenHeader title={t('title')} left={<BackButton />} />
       {jobId ? (
-        <ImportJobView key={jobId} jobId={jobId} onStarted={keepStartedJob} onRestart={restartImport} />
+        <ImportJobView
+          key={jobId}
+          jobId={jobId}
+          onStarted={keepStartedJob}
+          onRestart={restartImport}
+        />
       ) : draft ? (
         <UploadStatus draft={draft} onDiscard={discardDraft} />
       ) : (

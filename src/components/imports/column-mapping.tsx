@@ -8,7 +8,19 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/row-group';
 
 const MAIN_FIELDS = ['title', 'creator', 'status', 'note', 'recommender'] as const;
-const ALL_FIELDS = [...MAIN_FIELDS, 'reason', 'category', 'year', 'doneAt', 'addedAt', 'comment', 'review', 'verdict', 'address', 'link'] as const;
+const ALL_FIELDS = [
+  ...MAIN_FIELDS,
+  'reason',
+  'category',
+  'year',
+  'doneAt',
+  'addedAt',
+  'comment',
+  'review',
+  'verdict',
+  'address',
+  'link',
+] as const;
 
 export function ColumnMapping({ job, disabled, onCorrect }: CorrectionProps) {
   const { t } = useTranslation('imports');
@@ -29,7 +41,9 @@ export function ColumnMapping({ job, disabled, onCorrect }: CorrectionProps) {
             options={options}
             value={job.preview.mapping[field] ?? null}
             disabled={disabled}
-            onSelect={(column) => onCorrect({ mapping: { ...job.corrections.mapping, [field]: column } })}
+            onSelect={(column) =>
+              onCorrect({ mapping: { ...job.corrections.mapping, [field]: column } })
+            }
           />
         ))}
         <Button

@@ -6,7 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function ImportFooter({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="gap-2 border-t border-border bg-background px-4 pt-3" style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
+    <View
+      className="gap-2 border-t border-border bg-background px-4 pt-3"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+    >
       {children}
     </View>
   );

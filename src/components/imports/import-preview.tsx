@@ -61,8 +61,12 @@ export function ImportPreview({ job, onChangeFile }: ImportPreviewProps) {
         />
         {problem && <Notice icon={CircleAlert} message={problem} />}
         <PremiumNotice count={preview.premiumRecordCount} />
-        {source !== 'sayso' && <PreviewChoices job={job} disabled={isBusy} onCorrect={correctPreview} />}
-        {preview.columns.length > 0 && <ColumnMapping job={job} disabled={isBusy} onCorrect={correctPreview} />}
+        {source !== 'sayso' && (
+          <PreviewChoices job={job} disabled={isBusy} onCorrect={correctPreview} />
+        )}
+        {preview.columns.length > 0 && (
+          <ColumnMapping job={job} disabled={isBusy} onCorrect={correctPreview} />
+        )}
         {preview.rows.length > 0 && (
           <SettingsSection title={t('preview.firstRows')}>
             <View role="list" className="gap-2">
@@ -74,7 +78,9 @@ export function ImportPreview({ job, onChangeFile }: ImportPreviewProps) {
         )}
       </ScreenScrollView>
       <ImportFooter>
-        {error && <ErrorText>{refusal ? getRefusalMessage(refusal) : getErrorMessage(error)}</ErrorText>}
+        {error && (
+          <ErrorText>{refusal ? getRefusalMessage(refusal) : getErrorMessage(error)}</ErrorText>
+        )}
         <Button
           size="large"
           label={t('preview.start', { count: total })}

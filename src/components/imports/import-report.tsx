@@ -34,7 +34,8 @@ export function ImportReport({ job, summary, onRestart }: ImportReportProps) {
   }
 
   // A string is a section heading.
-  const buildSection = (heading: string, rows: ReportedRow[]) => (rows.length > 0 ? [heading, ...rows] : []);
+  const buildSection = (heading: string, rows: ReportedRow[]) =>
+    rows.length > 0 ? [heading, ...rows] : [];
   const entries = [
     ...buildSection(t('report.failedRows'), summary.failedRows),
     ...buildSection(t('report.adjustedRows'), summary.adjustedRows),
@@ -59,7 +60,11 @@ export function ImportReport({ job, summary, onRestart }: ImportReportProps) {
         />
       </View>
       <ImportFooter>
-        <Button size="large" label={t('report.openLibrary')} onPress={() => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })} />
+        <Button
+          size="large"
+          label={t('report.openLibrary')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })}
+        />
       </ImportFooter>
     </>
   );

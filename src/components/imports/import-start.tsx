@@ -28,14 +28,26 @@ interface ImportStartProps {
   onOpenJob: (jobId: string) => void;
 }
 
-export function ImportStart({ notes, hasSelectionFailed, onNotesChange, onNotesSubmit, onPickFile, onOpenJob }: ImportStartProps) {
+export function ImportStart({
+  notes,
+  hasSelectionFailed,
+  onNotesChange,
+  onNotesSubmit,
+  onPickFile,
+  onOpenJob,
+}: ImportStartProps) {
   const { t } = useTranslation('imports');
   const failure = hasSelectionFailed && <ErrorText>{t('start.selectionFailed')}</ErrorText>;
 
   if (notes !== null) {
     return (
       <ScreenScrollView>
-        <NotesForm notes={notes} onChange={onNotesChange} onSubmit={() => onNotesSubmit(notes)} onPickFile={onPickFile} />
+        <NotesForm
+          notes={notes}
+          onChange={onNotesChange}
+          onSubmit={() => onNotesSubmit(notes)}
+          onPickFile={onPickFile}
+        />
         {failure}
       </ScreenScrollView>
     );
@@ -48,11 +60,19 @@ export function ImportStart({ notes, hasSelectionFailed, onNotesChange, onNotesS
         <Text role="heading" variant="section" className="pt-2 text-center">
           {t('start.title')}
         </Text>
-        <Text className="max-w-[320px] text-center text-muted-foreground">{t('start.message')}</Text>
+        <Text className="max-w-[320px] text-center text-muted-foreground">
+          {t('start.message')}
+        </Text>
       </View>
       <View className="gap-2">
         <Button size="large" icon={FileUp} label={t('start.pickFile')} onPress={onPickFile} />
-        <Button size="large" variant="outline" icon={ClipboardPaste} label={t('start.paste')} onPress={() => onNotesChange('')} />
+        <Button
+          size="large"
+          variant="outline"
+          icon={ClipboardPaste}
+          label={t('start.paste')}
+          onPress={() => onNotesChange('')}
+        />
       </View>
       {failure}
       <RecentImports onOpenJob={onOpenJob} />

@@ -24,11 +24,20 @@ export function JobPlaceholder({ error, onRetry, onRestart }: JobPlaceholderProp
       {!error ? (
         <SkeletonList />
       ) : getErrorCode(error) === 'not_found' ? (
-        <EmptyState icon={Hourglass} title={t('job.expiredTitle')} message={t('job.expiredMessage')}>
+        <EmptyState
+          icon={Hourglass}
+          title={t('job.expiredTitle')}
+          message={t('job.expiredMessage')}
+        >
           {onRestart && <Button label={t('startOver')} onPress={onRestart} />}
         </EmptyState>
       ) : (
-        <ErrorState isOffline={isOfflineError(error)} title={t('job.loadFailed')} message={getErrorMessage(error)} onRetry={onRetry} />
+        <ErrorState
+          isOffline={isOfflineError(error)}
+          title={t('job.loadFailed')}
+          message={getErrorMessage(error)}
+          onRetry={onRetry}
+        />
       )}
     </ScreenScrollView>
   );

@@ -14,7 +14,12 @@ export function PremiumNotice({ count }: { count: number }) {
   if (isPremium || count === 0) return null;
   return (
     <RowGroup>
-      <ListRow icon={Lock} title={t('preview.premiumTitle', { count })} subtitle={t('preview.premiumDetail')} onPress={() => openPaywall()} />
+      <ListRow
+        icon={Lock}
+        title={t('preview.premiumTitle', { count })}
+        subtitle={t('preview.premiumDetail')}
+        onPress={() => openPaywall()}
+      />
     </RowGroup>
   );
 }

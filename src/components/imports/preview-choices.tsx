@@ -6,7 +6,24 @@ import { RowGroup } from '@/components/ui/row-group';
 import { CATEGORIES } from '@/domain/categories';
 import { CATEGORY_ICONS } from '@/lib/category-icons';
 
-const SOURCES: ImportSource[] = ['csv', 'readingSite', 'notes', 'json', 'goodreads', 'storygraph', 'librarything', 'letterboxd', 'imdb', 'trakt', 'netflix', 'spotify', 'opml', 'googleMaps', 'notion', 'keep'];
+const SOURCES: ImportSource[] = [
+  'csv',
+  'readingSite',
+  'notes',
+  'json',
+  'goodreads',
+  'storygraph',
+  'librarything',
+  'letterboxd',
+  'imdb',
+  'trakt',
+  'netflix',
+  'spotify',
+  'opml',
+  'googleMaps',
+  'notion',
+  'keep',
+];
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 const STATUSES = ['done', 'todo'] as const;
 
@@ -33,7 +50,11 @@ export function PreviewChoices({ job, disabled, onCorrect }: CorrectionProps) {
         <ChoiceRow
           title={t(mapping.category ? 'choices.fallbackCategory' : 'choices.category')}
           message={t('choices.categoryMessage')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`), icon: CATEGORY_ICONS[value] }))}
+          options={CATEGORIES.map((value) => ({
+            value,
+            label: t(`common:categories.${value}`),
+            icon: CATEGORY_ICONS[value],
+          }))}
           value={defaultCategory}
           disabled={disabled}
           onSelect={(category) => onCorrect({ defaultCategory: category })}

@@ -17,7 +17,12 @@ export function PreviewRowCard({ row }: { row: PreviewRow }) {
   ]);
   const state = row.isDone ? t(`common:doneState.${row.category}`) : t('preview.todo');
   return (
-    <Card accessible role="listitem" aria-label={`${row.title}, ${detail}, ${state}`} className="flex-row items-center gap-3 p-2 pr-3">
+    <Card
+      accessible
+      role="listitem"
+      aria-label={`${row.title}, ${detail}, ${state}`}
+      className="flex-row items-center gap-3 p-2 pr-3"
+    >
       <Cover subject={row} width={34} />
       <View className="flex-1">
         <Text variant="smallStrong" numberOfLines={2}>

@@ -49,7 +49,11 @@ export function ReportHeader({ job, summary, onRestart }: ReportHeaderProps) {
         <Text role="heading" aria-live="polite" variant="title" className="text-center">
           {t(`report.outcomes.${outcome}`)}
         </Text>
-        <Text variant="small" numberOfLines={2} className="max-w-full text-center text-muted-foreground">
+        <Text
+          variant="small"
+          numberOfLines={2}
+          className="max-w-full text-center text-muted-foreground"
+        >
           {t('report.source', { count: job.total, fileName: job.fileName })}
         </Text>
       </View>
@@ -61,7 +65,10 @@ export function ReportHeader({ job, summary, onRestart }: ReportHeaderProps) {
       )}
       {outcome === 'stopped' && <Notice icon={CircleAlert} message={t('report.stopped')} />}
       {summary.omittedRecordCount > 0 && (
-        <Notice icon={CircleAlert} message={t('report.omitted', { count: summary.omittedRecordCount })} />
+        <Notice
+          icon={CircleAlert}
+          message={t('report.omitted', { count: summary.omittedRecordCount })}
+        />
       )}
       <RowGroup>
         {unmatchedCount > 0 && (

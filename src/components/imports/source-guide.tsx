@@ -9,8 +9,16 @@ import { useSheets } from '@/contexts/sheet-context';
 import { CATEGORY_ICONS } from '@/lib/category-icons';
 
 const GROUPS = [
-  { name: 'books', icon: CATEGORY_ICONS.book, sources: ['goodreads', 'storygraph', 'librarything'] },
-  { name: 'screen', icon: CATEGORY_ICONS.movie, sources: ['letterboxd', 'imdb', 'trakt', 'netflix'] },
+  {
+    name: 'books',
+    icon: CATEGORY_ICONS.book,
+    sources: ['goodreads', 'storygraph', 'librarything'],
+  },
+  {
+    name: 'screen',
+    icon: CATEGORY_ICONS.movie,
+    sources: ['letterboxd', 'imdb', 'trakt', 'netflix'],
+  },
   { name: 'audio', icon: CATEGORY_ICONS.music, sources: ['spotify', 'opml'] },
   { name: 'places', icon: CATEGORY_ICONS.place, sources: ['googleMaps'] },
   { name: 'own', icon: FileSpreadsheet, sources: ['csv', 'notion', 'keep', 'sayso'] },

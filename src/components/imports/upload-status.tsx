@@ -27,7 +27,11 @@ export function UploadStatus({ draft, onDiscard }: UploadStatusProps) {
     return (
       <ScreenScrollView>
         <FileCard fileName={draft.fileName} detail={t('upload.refused')} />
-        <EmptyState icon={FileX} title={t('upload.refusedTitle')} message={getRefusalMessage(draft.refusal)}>
+        <EmptyState
+          icon={FileX}
+          title={t('upload.refusedTitle')}
+          message={getRefusalMessage(draft.refusal)}
+        >
           <Button label={t('startOver')} onPress={onDiscard} />
         </EmptyState>
       </ScreenScrollView>

@@ -6,7 +6,14 @@ import { createItem } from '@/domain/items';
 import { createId } from '@/lib/create-id';
 import { addImportJob, getImportJobs } from '@dev/in-memory-server/import-routes';
 import { HttpError } from '@dev/in-memory-server/router';
-import { createEnvironment, pressButton, pressTab, renderApp, setOnline, type Environment } from '@test/support/render-app';
+import {
+  createEnvironment,
+  pressButton,
+  pressTab,
+  renderApp,
+  setOnline,
+  type Environment,
+} from '@test/support/render-app';
 
 const MEBIBYTE = 1024 * 1024;
 
@@ -41,7 +48,9 @@ async function openEndedJob(summary?: Partial<ImportSummary>, environment = crea
 }
 
 function listRequests({ server }: Environment, method: string) {
-  return server.requests.filter((request) => request.method === method && request.path.startsWith('/imports'));
+  return server.requests.filter(
+    (request) => request.method === method && request.path.startsWith('/imports'),
+  );
 }
 
 async function chooseOption(row: string, option: string) {
@@ -91,7 +100,11 @@ describe('choosing a list', () => {
   it('names the cause and line of a refusal', async () => {
     const environment = await openImport();
     const message = 'A quotation mark on line 12 is not closed.';
-    environment.server.failRoute('POST', '/imports', new HttpError(422, 'malformed_csv', { message }));
+    environment.server.failRoute(
+      'POST',
+      '/imports',
+      new HttpError(422, 'malformed_csv', { message }),
+    );
 
     await chooseFile(environment);
 
@@ -121,7 +134,9 @@ describe('the preview', () => {
     await chooseOption('Note, Not imported', 'Name');
 
     await waitFor(() =>
-      expect(listRequests(environment, 'PATCH').at(-1)?.body).toEqual({ mapping: { recommender: 'Who', note: 'Name' } }),
+      expect(listRequests(environment, 'PATCH').at(-1)?.body).toEqual({
+        mapping: { recommender: 'Who', note: 'Name' },
+      }),
     );
   });
 
@@ -176,7 +191,9 @@ describe('a running import', () => {
 
 describe('the summary', () => {
   it('lists each failed row with its reason', async () => {
-    await openEndedJob({ failedRows: [{ number: 3, title: 'Bufalina', reason: 'premium_required' }] });
+    await openEndedJob({
+      failedRows: [{ number: 3, title: 'Bufalina', reason: 'premium_required' }],
+    });
 
     expect(await screen.findByText('Row 3 · Bufalina')).toBeOnTheScreen();
     expect(screen.getByText('Places need Premium.')).toBeOnTheScreen();

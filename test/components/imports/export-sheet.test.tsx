@@ -3,12 +3,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createItem } from '@/domain/items';
 import { createEmptyLibrary } from '@/domain/library';
 import { createId } from '@/lib/create-id';
-import { createEnvironment, pressButton, pressTab, renderApp, setOnline } from '@test/support/render-app';
+import {
+  createEnvironment,
+  pressButton,
+  pressTab,
+  renderApp,
+  setOnline,
+} from '@test/support/render-app';
 
 async function openExportSheet() {
   const environment = createEnvironment();
   const library = createEmptyLibrary(environment.account.user.id);
-  environment.account.applyEdits(createItem(library, { id: createId(), category: 'movie', title: 'Heat' }));
+  environment.account.applyEdits(
+    createItem(library, { id: createId(), category: 'movie', title: 'Heat' }),
+  );
   await renderApp(environment);
   await screen.findByText('Heat');
   await pressTab('Settings');
