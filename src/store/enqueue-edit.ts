@@ -3,6 +3,7 @@ import type { LibraryRecord } from '@/domain/records';
 
 import {
   appendChange,
+  getFields,
   getRejectedCreate,
   getVisibleRecord,
   type Change,
@@ -19,10 +20,6 @@ interface EditContext {
 function isEqualValue(first: unknown, second: unknown): boolean {
   if (!Array.isArray(first) || !Array.isArray(second)) return first === second;
   return first.length === second.length && first.every((value, index) => value === second[index]);
-}
-
-function getFields({ id, updatedAt, ...fields }: LibraryRecord): FieldValues {
-  return fields;
 }
 
 function pickFields(fields: FieldValues, names: readonly string[]): FieldValues {

@@ -24,6 +24,10 @@ export interface Entry {
   changes: Change[];
 }
 
+export function getFields({ id, updatedAt, ...fields }: LibraryRecord): FieldValues {
+  return fields;
+}
+
 function replayChanges({ id, confirmed, changes }: Entry): LibraryRecord | null {
   let record = confirmed;
   for (const { type, fields, updatedAt } of changes) {
@@ -76,4 +80,22 @@ export function removeAcknowledgedChanges(entry: Entry): void {
   entry.changes = isDeletionSettled
     ? []
     : entry.changes.filter((change) => change.state !== 'acknowledged');
+}
+
+/** A record that the server does not have, as after a restore from a backup, is sent whole. */
+export function requeueRejectedChanges(entry: Entry): void {
+  const record = getVisibleRecord(entry);
+  entry.changes = entry.changes.map(({ rejectionCode, ...change }) => {
+    if (change.state !== 'rejected') return change;
+    const isMissing = record && rejectionCode === 'record_not_found';
+    return {
+      ...change,
+      state: 'queued',
+      ...(isMissing && { type: 'create', fields: getFields(record) }),
+    };
+  });
+}
+
+export function removeRejectedChanges(entry: Entry): void {
+  entry.changes = entry.changes.filter((change) => change.state !== 'rejected');
 }

@@ -7,7 +7,14 @@ import { TaskRunner } from '@/lib/task-runner';
 
 import type { AccountStorage } from './account-storage';
 import { enqueueEdit, enqueueMergedUpdate } from './enqueue-edit';
-import { getSubject, removeAcknowledgedChanges, type Change, type Entry } from './entry';
+import {
+  getSubject,
+  removeAcknowledgedChanges,
+  removeRejectedChanges,
+  requeueRejectedChanges,
+  type Change,
+  type Entry,
+} from './entry';
 import { EntryTable } from './entry-table';
 import { summarizeQueue, type QueueSummary } from './queue-summary';
 import { updateLibrary } from './update-library';
@@ -181,15 +188,13 @@ export class LibraryStore {
 
   /** Queues again the rejected changes of the records with the given `Rejection.id` values. */
   retryRejected(subjectIds: readonly string[]): void {
-    this.replaceRejected(subjectIds, ({ rejectionCode, ...change }) => [
-      { ...change, state: 'queued' },
-    ]);
+    this.updateSubjects(subjectIds, requeueRejectedChanges);
     this.onChangeQueued();
   }
 
   /** Returns the records to the state that the server has. */
   discardRejected(subjectIds: readonly string[]): void {
-    this.replaceRejected(subjectIds, () => []);
+    this.updateSubjects(subjectIds, removeRejectedChanges);
   }
 
   /** Resolves to whether every edit so far is in storage. */
@@ -202,18 +207,13 @@ export class LibraryStore {
     await this.flush();
   }
 
-  private replaceRejected(
-    subjectIds: readonly string[],
-    replace: (change: Change) => Change[],
-  ): void {
+  private updateSubjects(subjectIds: readonly string[], update: (entry: Entry) => void): void {
     const idSet = new Set(subjectIds);
     const entries = [...this.table.pendingEntries].filter((entry) =>
       idSet.has(getSubject(entry).id),
     );
     for (const entry of entries) {
-      entry.changes = entry.changes.flatMap((change) =>
-        change.state === 'rejected' ? replace(change) : [change],
-      );
+      update(entry);
       this.table.put(entry);
     }
     this.commit(updateLibrary(this.getLibrary(), entries));

@@ -51,6 +51,8 @@ export function startAccount(
   store.onChangeQueued = engine.scheduleSync;
   live.subscribe('library', () => void engine.syncNow());
   const removeNetworkListener = network.onChange((isOnline) => {
+    // Android also reports changes of signal and capabilities, which must not abort a request.
+    if (isOnline && engine.state.getState().errorCode !== 'offline') return;
     engine.handleNetworkChange(isOnline);
     if (isOnline) live.connect();
   });

@@ -4,6 +4,8 @@ import { pushChanges, type PushChange } from '@/api/sync';
 import type { ChangeOutcome, LibraryStore, QueuedChange } from '@/store/library-store';
 
 const MAX_BATCH_SIZE = 500;
+/** Far below the server's body limit, so that a batch also finishes on a slow connection. */
+const MAX_BATCH_JSON_LENGTH = 150_000;
 
 function toPushChange({ entity, id, updatedAt, type, fields }: QueuedChange): PushChange {
   const identity = { entity, id, updatedAt };
@@ -59,11 +61,27 @@ async function pushBatch(
       store.settleChanges(batch.map((change) => ({ change, rejectionCode: 'invalid_change' })));
       return;
     }
-    // Bisect, so that an oversized body or one malformed change does not block the others.
+    // Bisect, so that one malformed change does not block the others.
     const middle = Math.ceil(batch.length / 2);
     await pushBatch(api, store, batch.slice(0, middle), signal);
     await pushBatch(api, store, batch.slice(middle), signal);
   }
+}
+
+function splitIntoBatches(changes: readonly QueuedChange[]): QueuedChange[][] {
+  const batches: QueuedChange[][] = [];
+  let jsonLength = 0;
+  for (const change of changes) {
+    const batch = batches.at(-1);
+    if (batch && batch.length < MAX_BATCH_SIZE && jsonLength < MAX_BATCH_JSON_LENGTH) {
+      batch.push(change);
+    } else {
+      batches.push([change]);
+      jsonLength = 0;
+    }
+    jsonLength += JSON.stringify(change.fields).length;
+  }
+  return batches;
 }
 
 /** Pushes the changes that are queued now, in order. */
@@ -72,8 +90,7 @@ export async function pushQueue(
   store: LibraryStore,
   signal: AbortSignal,
 ): Promise<void> {
-  const changes = store.getQueuedChanges();
-  for (let start = 0; start < changes.length; start += MAX_BATCH_SIZE) {
-    await pushBatch(api, store, changes.slice(start, start + MAX_BATCH_SIZE), signal);
+  for (const batch of splitIntoBatches(store.getQueuedChanges())) {
+    await pushBatch(api, store, batch, signal);
   }
 }

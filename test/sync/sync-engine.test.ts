@@ -4,6 +4,7 @@ import type { PushChange } from '@/api/sync';
 import { deleteRecord, updateRecord } from '@/domain/edits';
 import { createItem, deleteItems } from '@/domain/items';
 import { getItem } from '@/domain/library';
+import { createPerson } from '@/domain/people';
 import { HttpError } from '@dev/in-memory-server/router';
 import { setUpDevice } from '@test/support/in-memory-devices';
 import { dropMessages } from '@test/support/sync-device';
@@ -23,9 +24,16 @@ describe('push', () => {
 
   test('a long queue is sent in batches of 500', async () => {
     const { device, getPushes } = await setUpDevice();
-    for (let index = 0; index < 501; index++) device.saveItem();
+    device.store.applyEdits(Array.from({ length: 501 }, () => createPerson(randomUUID(), 'Sam')));
     await device.sync();
     expect(getPushes().map((changes) => changes.length)).toEqual([500, 1]);
+  });
+
+  test('long texts make the batches smaller', async () => {
+    const { device, getPushes } = await setUpDevice();
+    for (let index = 0; index < 100; index++) device.saveItem({ note: 'n'.repeat(2000) });
+    await device.sync();
+    expect(getPushes()).toHaveLength(2);
   });
 
   test('a change stays queued when the response is lost', async () => {
@@ -180,6 +188,17 @@ describe('a rejected change', () => {
     await device.sync();
     expect(account.getRecords('item')).toMatchObject([{ note: 'Refused' }]);
     expect(device.state.rejections).toEqual([]);
+  });
+
+  test('is retried as a whole record when the server has lost the record', async () => {
+    const { device, account, itemId } = await setUpSyncedItem();
+    account.getRejectionCode = () => 'record_not_found';
+    device.updateItem(itemId, { note: 'Second' });
+    await device.sync();
+    device.store.retryRejected([itemId]);
+    expect(device.store.getQueuedChanges()).toMatchObject([
+      { type: 'create', fields: { title: 'Dune', note: 'Second' } },
+    ]);
   });
 
   test('returns to the server’s value when discarded', async () => {
