@@ -4,11 +4,13 @@ import Download from 'lucide-react-native/icons/download';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenScrollView } from '@/components/common/screen-scroll-view';
+import { ExportSheet } from '@/components/imports/export-sheet';
 import { DeleteAccountSheet } from '@/components/settings/delete-account-sheet';
 import { ProfileRow } from '@/components/settings/profile-row';
 import { SettingsSection } from '@/components/settings/settings-section';
@@ -49,6 +51,12 @@ export function SettingsScreen() {
               title={t('import.title')}
               subtitle={t('import.detail')}
               onPress={() => navigation.navigate('Import')}
+            />
+            <ListRow
+              icon={Upload}
+              title={t('export.title')}
+              subtitle={t('export.detail')}
+              onPress={() => showSheet(<ExportSheet />)}
             />
             <SyncRow />
           </RowGroup>
