@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useTheme } from '@/contexts/theme-context';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { usePushSettings } from '@/hooks/use-push-settings';
+import { THEME_COLORS } from '@/lib/theme';
 
 export function NotificationsRow() {
   const { t } = useTranslation('sharing');
@@ -27,7 +28,7 @@ export function NotificationsRow() {
             aria-label={title}
             value={isActive}
             onValueChange={(isEnabled) => setEnabled(isEnabled)}
-            thumbColor={colors.card}
+            thumbColor={THEME_COLORS.light.card}
             trackColor={{ false: colors['control-outline'], true: colors.primary }}
             ios_backgroundColor={colors['control-outline']}
           />
