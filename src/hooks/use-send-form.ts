@@ -78,10 +78,7 @@ export function useSendForm(subject: SendSubject, connections: Connection[], onS
     ];
     showToast({ message: reports.filter(Boolean).join('\n') });
 
-    if (failedIds.length > 0) {
-      form.setValue('recipientIds', []);
-      void refreshConnections();
-    }
+    if (failedIds.length > 0) void refreshConnections();
     if (deliveredIds.length > 0) {
       saveDraft('');
       onSent();

@@ -5,9 +5,19 @@ import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@/domain/invite-codes';
 import { LIMITS } from '@/domain/limits';
 import { createOptionalText } from '@/schemas/text';
 
+const MAX_RECIPIENT_COUNT = 50;
+
 export function createSendSchema() {
   return z.object({
-    recipientIds: z.array(z.string()).check(z.minLength(1, t('sharing:send.recipientsRequired'))),
+    recipientIds: z
+      .array(z.string())
+      .check(
+        z.minLength(1, t('sharing:send.recipientsRequired')),
+        z.maxLength(
+          MAX_RECIPIENT_COUNT,
+          t('sharing:send.tooManyRecipients', { limit: MAX_RECIPIENT_COUNT }),
+        ),
+      ),
     message: createOptionalText(LIMITS.message),
   });
 }

@@ -41,7 +41,8 @@ export function PersonDetails({ picks, trackRecord }: PersonDetailsProps) {
               <PersonSummary picks={picks} trackRecord={trackRecord} />
               <Button
                 icon={Plus}
-                label={t('person.addPick', { name: person.name })}
+                label={t('person.addPick')}
+                aria-label={t('person.addPickLabel', { name: person.name })}
                 onPress={() => navigation.navigate('QuickAdd', { personId: person.id })}
               />
             </View>

@@ -39,6 +39,8 @@ export function ConnectionsView({ linkCode, onConnected }: ConnectionsViewProps)
     );
   }
 
+  // Someone who followed a link came to connect, so their own invite moves to the end.
+  const ownInvite = displayName ? <InviteCard /> : <InviteIntroCard />;
   return (
     <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
       {isOffline && (
@@ -48,9 +50,10 @@ export function ConnectionsView({ linkCode, onConnected }: ConnectionsViewProps)
           message={t('connections.offlineMessage')}
         />
       )}
-      {displayName ? <InviteCard /> : <InviteIntroCard />}
+      {!linkCode && ownInvite}
       <RedeemForm key={linkCode} initialCode={linkCode} onConnected={onConnected} />
       <ConnectionList connections={connections} />
+      {linkCode ? ownInvite : null}
       <View className="flex-row items-center justify-center gap-2">
         <Icon icon={Lock} color="muted-foreground" size={14} />
         <Text variant="metadata" className="shrink">

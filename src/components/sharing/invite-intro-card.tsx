@@ -23,6 +23,7 @@ export function InviteIntroCard() {
         </Text>
       </View>
       <Button
+        variant="soft"
         icon={Ticket}
         label={t('invite.create')}
         onPress={() => showSheet(<DisplayNameSheet />)}

@@ -31,7 +31,12 @@ export function SendSheet({ subject }: { subject: SendSubject }) {
         </View>
       </View>
       {canCompose ? (
-        <SendForm subject={subject} connections={connections ?? []} />
+        // The key clears the selection when a connection is removed. The message is a stored draft.
+        <SendForm
+          key={connections?.map(({ id }) => id).join()}
+          subject={subject}
+          connections={connections ?? []}
+        />
       ) : (
         <>
           <ConnectionsPlaceholder />

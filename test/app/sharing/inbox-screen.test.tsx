@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { InboxEntry } from '@/api/inbox';
 import type { Category } from '@/domain/records';
@@ -56,6 +57,19 @@ test('an entry that arrives after leaving the inbox stays unread', async () => {
   await screen.findByRole('tab', { name: 'Inbox, 1 unread' });
   await pressTab('People');
   expect(entry.state).toBe('unread');
+});
+
+test('an entry that arrives in the background is read only on returning', async () => {
+  await openInbox();
+  await screen.findByText('Nothing here yet');
+  await act(async () => focusManager.setFocused(false));
+  const entry = receiveEntry('Dune');
+  await screen.findByText('Dune');
+  await screen.findByRole('tab', { name: 'Inbox, 1 unread' });
+  expect(entry.state).toBe('unread');
+
+  await act(async () => focusManager.setFocused(true));
+  await waitFor(() => expect(entry.state).toBe('read'));
 });
 
 test('a linked person’s name replaces the sender’s', async () => {

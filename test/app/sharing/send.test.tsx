@@ -112,6 +112,16 @@ test('a connection that was removed meanwhile is reported', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a connection that disappears is deselected and the message kept', async () => {
+  await openSendSheet('Sam', 'Priya', 'Theo');
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Sam' }));
+  await userEvent.paste(await findMessageField(), 'See it big');
+  environment.sharingState.connections.shift();
+  environment.account.hints.emit('connections');
+  await screen.findByRole('button', { name: 'Send' });
+  expect(await findMessageField()).toHaveDisplayValue('See it big');
+});
+
 test('sending is disabled offline', async () => {
   await openSendSheet('Sam');
   await findMessageField();
