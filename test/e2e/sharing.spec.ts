@@ -87,6 +87,18 @@ test('an entry can be accepted again after its save was undone', async ({
   expect(await blake.getItems()).toHaveLength(1);
 });
 
+test('a place is accepted after a purchase on the paywall', async ({ alex, blake, openApp }) => {
+  await sendThroughApi(alex, blake, { payload: { category: 'place', title: 'Test Bakery' } });
+  const page = await openApp(blake);
+  await openTab(page, 'Inbox');
+
+  await getButton(page, 'Accept Test Bakery, Premium').click();
+  await getButton(page, 'Get Premium').click();
+
+  await expect(page.getByText('Saved to Places')).toBeVisible();
+  expect(await blake.getItems()).toMatchObject([{ title: 'Test Bakery' }]);
+});
+
 test('a dismissal can be undone', async ({ alex, blake, openApp }) => {
   await sendThroughApi(alex, blake, { payload: TEST_BOOK });
   const page = await openApp(blake);
