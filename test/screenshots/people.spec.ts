@@ -55,3 +55,18 @@ test('invite link', async ({ user, openApp }) => {
   await getButton(page, 'Connect').click();
   await captureScreen(page, 'display-name');
 });
+
+test('many people', async ({ user, openApp }) => {
+  for (const name of 'Ana Ben Chen Dara Émile Farah Gus Hana Ivo Jun Kofi'.split(' ')) {
+    await user.savePerson(name);
+  }
+  const page = await openApp(user);
+  await openTab(page, 'People');
+  await page.getByLabel('Filter by name').fill('Zoe');
+  await captureScreen(page, 'no-match');
+
+  await page.getByLabel('Filter by name').clear();
+  await getButton(page, /^Ana,/).click();
+  await choosePersonAction(page, 'Merge with another person');
+  await captureScreen(page, 'merge-many');
+});

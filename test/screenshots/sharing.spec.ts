@@ -92,3 +92,13 @@ test('send without connections', async ({ user, openApp }) => {
   await openSendSheet(page, 'Past Lives');
   await captureScreen(page, 'send-no-connections');
 });
+
+test('notifications denied', async ({ user, openApp }) => {
+  const page = await openApp(user, {
+    configureServices: (services) => (services.push.registration = { status: 'denied' }),
+  });
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+  await getButton(page, 'Open settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'notifications-denied');
+});
