@@ -1,5 +1,6 @@
 """Assembles the HTTP API."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -102,6 +103,8 @@ def build_routes() -> FastAPI:
 async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     app.state.hint_hub = HintHub(runtime.settings)
+    # Full collections would otherwise rescan every imported module in the middle of a request.
+    gc.freeze()
     async with app.state.hint_hub.listen():
         yield
     runtime.close()

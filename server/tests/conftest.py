@@ -139,10 +139,13 @@ def record_queries(runtime):
         def append_statement(_connection, _cursor, statement, *_):
             statements.append(statement)
 
-        event.listen(runtime.engine, "before_cursor_execute", append_statement)
+        engines = (runtime.engine, runtime.read_engine)
+        for engine in engines:
+            event.listen(engine, "before_cursor_execute", append_statement)
         try:
             yield statements
         finally:
-            event.remove(runtime.engine, "before_cursor_execute", append_statement)
+            for engine in engines:
+                event.remove(engine, "before_cursor_execute", append_statement)
 
     return record

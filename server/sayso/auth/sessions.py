@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import Connection, bindparam, select
 from sqlalchemy.orm import Session
 
 from sayso.accounts.models import DeletedAccount, User, is_premium_active
@@ -81,15 +81,17 @@ def authenticate_token(runtime: Runtime, token: str) -> AuthenticatedUser:
     except jwt.InvalidTokenError:
         raise SessionExpiredError from None
 
-    # Autocommit saves the BEGIN and ROLLBACK round trips on every request.
-    with runtime.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        row = connection.execute(_AUTHENTICATION_QUERY, {"session_id": claims["sid"]}).first()
-        if row is not None:
-            return AuthenticatedUser(*row)
-        digest = hash_user_id(UUID(claims["sub"]))
-        deleted_at = connection.scalar(
-            select(DeletedAccount.deleted_at).where(DeletedAccount.user_id_digest == digest)
-        )
+    return runtime.run_read(
+        lambda connection: _load_user(connection, UUID(claims["sub"]), UUID(claims["sid"]))
+    )
+
+
+def _load_user(connection: Connection, user_id: UUID, session_id: UUID) -> AuthenticatedUser:
+    row = connection.execute(_AUTHENTICATION_QUERY, {"session_id": session_id}).first()
+    if row is not None:
+        return AuthenticatedUser(*row)
+    is_tombstone = DeletedAccount.user_id_digest == hash_user_id(user_id)
+    deleted_at = connection.scalar(select(DeletedAccount.deleted_at).where(is_tombstone))
     raise AccountDeletedError if deleted_at else SessionExpiredError
 
 

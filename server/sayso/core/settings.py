@@ -40,7 +40,7 @@ class Settings(BaseSettings):
     database_url: Annotated[str, AfterValidator(_validate_database_url)] = Field(
         validation_alias="DATABASE_URL", repr=False
     )
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=10, ge=2)
     redis_url: str = Field(
         default="redis://localhost:6379/0",
         validation_alias="REDIS_URL",

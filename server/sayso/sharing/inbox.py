@@ -32,8 +32,7 @@ def list_entries(
 
 
 def count_unread_entries(session: Session, user_id: UUID) -> int:
-    # Rendered inline, since a prepared statement's generic plan cannot use the partial index.
-    is_unread = InboxEntry.state == literal("unread", literal_execute=True)
+    is_unread = InboxEntry.state == "unread"
     query = select(func.count()).where(InboxEntry.recipient_id == user_id, is_unread)
     return session.execute(query).scalar_one()
 
