@@ -3,12 +3,19 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+import orjson
+from sqlalchemy import select, text
 
 from sayso.imports.models import ImportedRow
 from sayso.library.models import Item
 from sayso.library.writer import LibraryWriter, match_any
+
+_UPSERT_ROWS = text("""
+    INSERT INTO imported_rows (owner_id, row_key, scheme, item_id)
+    SELECT :owner_id, entry ->> 0, entry ->> 1, CAST(entry ->> 2 AS uuid)
+    FROM jsonb_array_elements(CAST(:rows AS jsonb)) AS entry
+    ON CONFLICT (owner_id, row_key) DO UPDATE SET item_id = excluded.item_id
+""")
 
 
 def find_imported_items(library: LibraryWriter, row_keys: Iterable[str]) -> dict[str, Item]:
@@ -43,16 +50,8 @@ def get_row_keys(library: LibraryWriter, scheme: str) -> dict[UUID, str]:
 
 def record_rows(library: LibraryWriter, entries: Mapping[str, tuple[str | None, UUID]]) -> None:
     """Store the (scheme, item id) of each row key, in one statement."""
-    rows = select(
-        literal(library.owner_id),
-        func.unnest(literal(list(entries), ARRAY(Text))),
-        func.unnest(literal([scheme for scheme, _ in entries.values()], ARRAY(Text))),
-        func.unnest(literal([item_id for _, item_id in entries.values()], ARRAY(Uuid))),
-    )
-    statement = insert(ImportedRow).from_select(["owner_id", "row_key", "scheme", "item_id"], rows)
-    library.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[ImportedRow.owner_id, ImportedRow.row_key],
-            set_={"item_id": statement.excluded.item_id},
-        )
-    )
+    parameters = {
+        "owner_id": library.owner_id,
+        "rows": orjson.dumps([[key, *entry] for key, entry in entries.items()]).decode(),
+    }
+    library.session.execute(_UPSERT_ROWS, parameters)

@@ -16,6 +16,7 @@ from sayso.accounts.models import User
 from sayso.core.clock import get_current_time
 from sayso.core.hints import publish_hint
 from sayso.library import field_times
+from sayso.library.bulk_insert import insert_records
 from sayso.library.models import SyncedRecord
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
@@ -55,6 +56,7 @@ class LibraryWriter:
         # None marks an id that is known to have no row.
         self._records: dict[type, dict[UUID, SyncedRecord | None]] = defaultdict(dict)
         self._changed_fields: dict[type, dict[SyncedRecord, set[str]]] = defaultdict(dict)
+        self._unsaved_records: dict[type[SyncedRecord], list[SyncedRecord]] = defaultdict(list)
 
     def load(self, model: type[RecordT], ids: Iterable[UUID]) -> dict[UUID, RecordT]:
         """Return the records with these ids, tombstones included, in at most one query."""
@@ -99,7 +101,7 @@ class LibraryWriter:
         if hasattr(model, "created_at"):
             initial_values.setdefault("created_at", initial_values["updated_at"])
         record = model(owner_id=self.owner_id, id=record_id, version=self.version, **initial_values)
-        self.session.add(record)
+        self._unsaved_records[model].append(record)
         self._records[model][record_id] = record
         self._changed_fields[model][record] = {"id"}
         return record
@@ -130,6 +132,8 @@ class LibraryWriter:
         return previous_values
 
     def flush(self) -> None:
+        while self._unsaved_records:
+            insert_records(self.session, *self._unsaved_records.popitem())
         self.session.flush()
 
     def _assign(self, record: SyncedRecord, values: Mapping[str, object]) -> dict[str, Any]:
