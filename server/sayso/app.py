@@ -14,6 +14,7 @@ from sayso.adapters.bundle import Adapters
 from sayso.artwork import router as artwork
 from sayso.auth import router as auth
 from sayso.auth.dependencies import authenticate_request
+from sayso.auth.email_verifier import EmailVerifier
 from sayso.catalog import router as catalog
 from sayso.core import health
 from sayso.core.body_limit import BodyLimitMiddleware
@@ -60,11 +61,14 @@ LARGE_MAX_BODY_BYTES = 5 * 1024 * 1024 + DEFAULT_MAX_BODY_BYTES
 LARGE_BODY_PATHS = ["/sync/push", "/artwork/", "/imports"]
 
 
-def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+def create_app(
+    settings: Settings, adapters: Adapters, email_verifier_type: type[EmailVerifier] = EmailVerifier
+) -> FastAPI:
     """Build the API. Raise ConfigurationError when `settings` has no secret key."""
     settings.require_secret_key()
     app = build_routes()
     app.state.runtime = Runtime(settings, adapters)
+    app.state.email_verifier = email_verifier_type(app.state.runtime)
     register_error_handlers(app)
     app.add_middleware(
         BodyLimitMiddleware,

@@ -14,8 +14,8 @@ from sayso.auth.models import SignInCode
 from sayso.core.clock import get_current_time
 from sayso.core.digests import compute_keyed_digest
 from sayso.core.errors import ApiError
-from sayso.core.rate_limits import ClientKey, RateLimit, enforce_rate_limit, refund_rate_limit
-from sayso.core.runtime import CurrentRuntime
+from sayso.core.rate_limits import RateLimit, enforce_rate_limit, refund_rate_limit
+from sayso.core.runtime import Runtime
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10
@@ -30,15 +30,14 @@ CLIENT_SIGN_IN_LIMIT = RateLimit("sign-ins-per-client", 60, timedelta(minutes=15
 
 
 class EmailVerifier:
-    """A FastAPI dependency. It never reads `users`, so it cannot reveal who has an account."""
+    """Never reads `users`, so it cannot reveal who has an account."""
 
-    def __init__(self, runtime: CurrentRuntime, client_key: ClientKey) -> None:
+    def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
-        self._client_key = client_key
 
-    async def send_code(self, email: str) -> None:
+    async def send_code(self, email: str, client_key: str) -> None:
         """Mail a new code. The previous code stays valid if the mail is not accepted."""
-        await run_in_threadpool(self._enforce_send_limits, email)
+        await run_in_threadpool(self._enforce_send_limits, email, client_key)
         code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
         try:
             await self._runtime.adapters.mailer.send(_build_mail(email, code))
@@ -47,9 +46,9 @@ class EmailVerifier:
             raise
         await run_in_threadpool(self._store_code, email, code)
 
-    def verify_code(self, email: str, code: str) -> None:
+    def verify_code(self, email: str, code: str, client_key: str) -> None:
         """Consume the code, or raise the ApiError that says why it is refused."""
-        enforce_rate_limit(self._runtime, CLIENT_SIGN_IN_LIMIT, self._client_key)
+        enforce_rate_limit(self._runtime, CLIENT_SIGN_IN_LIMIT, client_key)
         with self._runtime.transaction() as session:
             refusal = self._record_attempt(session, email, code)
         # Raised after the commit, since a rollback would forget the failed attempt.
@@ -70,8 +69,8 @@ class EmailVerifier:
         session.delete(stored_code)
         return None
 
-    def _enforce_send_limits(self, email: str) -> None:
-        enforce_rate_limit(self._runtime, CLIENT_CODE_LIMIT, self._client_key)
+    def _enforce_send_limits(self, email: str, client_key: str) -> None:
+        enforce_rate_limit(self._runtime, CLIENT_CODE_LIMIT, client_key)
         for limit in ADDRESS_LIMITS:
             enforce_rate_limit(self._runtime, limit, email)
 

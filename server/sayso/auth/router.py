@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 
 from sayso.adapters.apple import AppleUnavailableError, InvalidAppleTokenError
 from sayso.adapters.mail import MailUnavailableError
@@ -17,15 +17,21 @@ from sayso.core.runtime import CurrentRuntime
 public_router = APIRouter(prefix="/auth", tags=["auth"])
 router = APIRouter(prefix="/auth", tags=["auth"])
 
-Verifier = Annotated[EmailVerifier, Depends(EmailVerifier)]
+
+async def get_email_verifier(request: Request) -> EmailVerifier:
+    verifier: EmailVerifier = request.app.state.email_verifier
+    return verifier
+
+
+Verifier = Annotated[EmailVerifier, Depends(get_email_verifier)]
 
 
 @public_router.post(
     "/codes", status_code=204, responses=describe_errors(RateLimitedError, MailUnavailableError)
 )
-async def request_code(body: CodeRequest, verifier: Verifier) -> None:
+async def request_code(body: CodeRequest, verifier: Verifier, client_key: ClientKey) -> None:
     """Mail a one-time code. The answer is the same whether or not the address has an account."""
-    await verifier.send_code(body.email)
+    await verifier.send_code(body.email, client_key)
 
 
 @public_router.post(
@@ -35,10 +41,10 @@ async def request_code(body: CodeRequest, verifier: Verifier) -> None:
     ),
 )
 def sign_in_with_code(
-    body: EmailSignIn, verifier: Verifier, runtime: CurrentRuntime
+    body: EmailSignIn, verifier: Verifier, client_key: ClientKey, runtime: CurrentRuntime
 ) -> SignInResult:
     """Start a session. The first sign-in of an address creates its account."""
-    verifier.verify_code(body.email, body.code)
+    verifier.verify_code(body.email, body.code, client_key)
     with runtime.transaction() as session:
         return service.sign_in_by_email(session, runtime.settings, body.email)
 

@@ -1,5 +1,6 @@
 """Starts the API server and the worker with the options that Sayso needs."""
 
+import gc
 from typing import Literal
 
 import uvicorn
@@ -33,6 +34,8 @@ def run_celery_worker(
     celery: Celery, *, pool: Literal["prefork", "threads"], concurrency: int
 ) -> None:
     """Every worker also schedules the periodic jobs, which are safe to run more than once."""
+    # Full collections would otherwise rescan every imported module during a job.
+    gc.freeze()
     celery.worker_main(
         [
             "--quiet",
