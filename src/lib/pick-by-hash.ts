@@ -8,7 +8,7 @@ export function pickByHash<Option>(options: readonly Option[], key: string): Opt
     hash = Math.imul(hash ^ key.charCodeAt(index), FNV_PRIME);
   }
   // The low bits of FNV-1a are poorly distributed.
-  const option = options[(hash >>> 12) % options.length];
+  const option = options[(hash >>> 18) % options.length];
   if (option === undefined) throw new RangeError('options must not be empty');
   return option;
 }

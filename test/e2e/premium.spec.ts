@@ -88,6 +88,8 @@ test.describe('reordering a ranked list', () => {
     await firstHandle!.hover();
     const { x, y, height } = (await secondHandle!.boundingBox())!;
     await page.mouse.down();
+    // The row lifts once the press has become a drag.
+    await expect.poll(async () => (await firstHandle!.boundingBox())!.x).not.toBe(x);
     await expect(async () => {
       await page.mouse.move(x + 20, y, { steps: 5 });
       await page.mouse.move(x + 20, y + height, { steps: 5 });

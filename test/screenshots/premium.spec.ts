@@ -64,7 +64,7 @@ test('goals', async ({ createUser, openApp }) => {
 test('ranked list', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser({ email: DEMO_EMAIL }));
   await openTab(page, 'Lists');
-  await pressButton(page, /^Best of/);
+  await pressButton(page, /^Recent favou?rites/);
   await captureScreen(page, 'ranked-list');
   await pressButton(page, 'Add items');
   await captureScreen(page, 'ranked-list-add');
@@ -97,6 +97,6 @@ test('after Premium ends', async ({ createUser, openApp }) => {
   await captureScreen(page, 'places-locked');
   await openTab(page, 'Lists');
   await captureScreen(page, 'lists-locked');
-  await pressButton(page, /^Best of/);
+  await pressButton(page, /^Recent favou?rites/);
   await captureScreen(page, 'ranked-list-locked');
 });

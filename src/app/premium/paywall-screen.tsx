@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/common/back-button';
 import { Screen } from '@/components/common/screen';
@@ -21,6 +22,7 @@ const COVERS = [
 
 export function PaywallScreen() {
   const { t } = useTranslation('premium');
+  const insets = useSafeAreaInsets();
   const { premiumUntil } = useUser();
   const isPremium = useIsPremium();
   const { completePaywall } = usePaywall();
@@ -44,15 +46,17 @@ export function PaywallScreen() {
             </Text>
           </View>
           <TierTable />
-          {isPremium ? (
-            <Button size="large" label={t('paywall.continue')} onPress={completePaywall} />
-          ) : (
-            <PurchasePanel />
-          )}
           <Text variant="metadata" className="text-center">
             {t('paywall.afterLapse')}
           </Text>
         </ScreenScrollView>
+      </View>
+      <View className="px-4 pt-2" style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
+        {isPremium ? (
+          <Button size="large" label={t('paywall.continue')} onPress={completePaywall} />
+        ) : (
+          <PurchasePanel />
+        )}
       </View>
     </Screen>
   );

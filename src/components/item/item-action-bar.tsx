@@ -28,16 +28,17 @@ export function ItemActionBar({ item }: { item: Item }) {
       <Button
         role="checkbox"
         aria-checked={isDone}
-        className="grow"
+        className="grow-[100]"
         variant={isDone ? 'success' : 'primary'}
         icon={isDone ? CircleCheck : Check}
         label={t(isDone ? `common:doneState.${item.category}` : `common:markDone.${item.category}`)}
         onPress={guardEdit(() => checkItem(item, !isDone))}
       />
-      <View className="flex-row gap-2">
+      <View className="grow flex-row justify-end gap-2">
         {trailerUrl && (
           <Button
             variant="outline"
+            className="grow"
             icon={Play}
             label={t('trailer')}
             onPress={() => openLink(trailerUrl)}
@@ -46,6 +47,7 @@ export function ItemActionBar({ item }: { item: Item }) {
         {item.category === 'place' && (
           <Button
             variant="outline"
+            className="grow"
             icon={MapIcon}
             label={t('openInMaps')}
             onPress={() => openMap(item)}

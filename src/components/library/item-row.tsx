@@ -1,11 +1,9 @@
-import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Cover } from '@/components/cover/cover';
 import { ItemCardControl } from '@/components/library/item-card-control';
 import { Avatar } from '@/components/ui/avatar';
-import { Icon } from '@/components/ui/icon';
 import { PressableCard } from '@/components/ui/pressable-card';
 import { Text } from '@/components/ui/text';
 import { useItemCard, type ItemCardProps } from '@/hooks/use-item-card';
@@ -32,15 +30,9 @@ export function ItemRow(props: ItemCardProps) {
           <Text variant="cardTitle" numberOfLines={2}>
             {item.title}
           </Text>
-          <View className="flex-row items-center gap-1 overflow-hidden">
-            <Text variant="metadata" numberOfLines={1} className={cn(rating === null && 'shrink')}>
-              {rating === null && seasonProgress === null ? summary : `${summary} ·`}
-            </Text>
-            {rating !== null && <Icon icon={Star} size={11} color="muted-foreground" isFilled />}
-            <Text variant="metadata" numberOfLines={1} className="shrink">
-              {joinMetadata([rating, seasonProgress])}
-            </Text>
-          </View>
+          <Text variant="metadata" numberOfLines={1}>
+            {joinMetadata([summary, rating && `★ ${rating}`, seasonProgress])}
+          </Text>
           <View className="flex-row items-center gap-1.5 pt-0.5">
             {firstName && (
               <>

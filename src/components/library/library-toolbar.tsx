@@ -2,7 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SearchField } from '@/components/common/search-field';
 import { FilterSheet } from '@/components/library/filter-sheet';
@@ -20,6 +20,8 @@ export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps) {
   const { t } = useTranslation('library');
   const { showSheet } = useSheets();
   const [view, setView] = usePreference('libraryView');
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < 350;
   const isFiltered = filter.status !== null || filter.folderId !== null;
 
   return (
@@ -27,7 +29,7 @@ export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps) {
       <SearchField
         className="flex-1"
         label={t('search.label')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
         value={filter.text}
         onChangeText={(text) => onChange({ text })}
       />

@@ -22,7 +22,13 @@ export function SectionHeader({
       <Text role="heading" variant="section" className="shrink">
         {title}
       </Text>
-      <Button variant="link" label={actionLabel} aria-label={actionDescription} onPress={onPress} />
+      <Button
+        variant="link"
+        className="justify-end px-0"
+        label={actionLabel}
+        aria-label={actionDescription}
+        onPress={onPress}
+      />
     </View>
   );
 }
