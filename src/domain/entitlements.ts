@@ -21,7 +21,7 @@ export function isItemLocked(item: Item, isPremium: boolean): boolean {
 
 /** A locked folder cannot be edited or receive items. The items already in it stay editable. */
 export function isFolderLocked(folder: Folder, isPremium: boolean): boolean {
-  return !folder.isDefault && !isPremium;
+  return !isPremium && (!folder.isDefault || folder.category === 'place');
 }
 
 /** A free account sees the paywall in place of Places, unless it has places from a subscription. */

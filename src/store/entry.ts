@@ -31,8 +31,14 @@ export function getFields({ id, updatedAt, ...fields }: LibraryRecord): FieldVal
 function replayChanges({ id, confirmed, changes }: Entry): LibraryRecord | null {
   let record = confirmed;
   for (const { type, fields, updatedAt } of changes) {
-    if (type === 'update') record &&= { ...record, ...fields, updatedAt };
-    else if (type !== 'delete') record ??= { ...fields, id, updatedAt } as LibraryRecord;
+    if (type === 'create' || type === 'restore')
+      record ??= { ...fields, id, updatedAt } as LibraryRecord;
+    // `updatedAt` never decreases, because the next edit is stamped later than it.
+    record &&= {
+      ...record,
+      ...(type === 'update' && fields),
+      updatedAt: updatedAt > record.updatedAt ? updatedAt : record.updatedAt,
+    };
   }
   return record;
 }

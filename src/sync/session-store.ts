@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { User } from '@/api/account';
 import { revokeSession, type Session } from '@/api/auth';
 import { createApiClient } from '@/api/client';
+import { getImportFileKey } from '@/domain/import-draft';
 import type { Services } from '@/services/services';
 import { AccountStorage, parseJson } from '@/store/account-storage';
 
@@ -95,6 +96,7 @@ export class SessionStore {
     const steps = [tokenStorage.deleteToken(), keyValueStorage.removeItem(USER_KEY)];
     if (reason !== 'session_expired') {
       steps.push(
+        files.deleteStoredFile(getImportFileKey(connection.userId)),
         deleteQueuedPhotoFiles(connection.storage, files).finally(() =>
           connection.storage.destroy(),
         ),

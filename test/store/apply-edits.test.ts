@@ -51,6 +51,15 @@ test('an edit is stamped later than the value it replaces when the clock is behi
   expect(Date.parse(device.getItem(itemId).updatedAt)).toBeGreaterThan(previousTime);
 });
 
+test('an older queued change does not lower the stamp of the next edit', async () => {
+  const { device, itemId } = await setUpSyncedItem();
+  device.updateItem(itemId, { year: 2021 });
+  const pulledItem = { ...device.getItem(itemId), updatedAt: '2100-01-01T00:00:00.000Z' };
+  device.store.applyPull([{ entity: 'item', id: itemId, record: pulledItem }], '99', true);
+  device.updateItem(itemId, { note: 'Second' });
+  expect(device.store.getQueuedChanges().at(-1)?.updatedAt).toBe('2100-01-01T00:00:00.001Z');
+});
+
 test('undoing an update leaves later edits of other fields', async () => {
   const { device, itemId } = await setUpSyncedItem();
   const undoEdits = device.updateItem(itemId, { note: 'Second' });

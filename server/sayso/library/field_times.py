@@ -6,13 +6,14 @@ A field without a time was never written by a device, so any edit to it wins.
 from collections.abc import Iterable, Mapping
 from datetime import UTC, datetime, timedelta
 from typing import TypeVar
+from zlib import crc32
 
 from sayso.library.models import SyncedRecord
 
 ValueT = TypeVar("ValueT")
 
 _EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
-_MAX_CLAMPED_TIME_COUNT = 32
+_MAX_CLAMPED_TIME_COUNT = 64
 
 
 def convert_to_microseconds(moment: datetime) -> int:
@@ -23,15 +24,28 @@ def convert_to_datetime(microseconds: int) -> datetime:
     return _EPOCH + timedelta(microseconds=microseconds)
 
 
-def clamp_time(record: SyncedRecord | None, sent_time: int, now: int) -> int:
+def _build_replay_keys(sent_time: int, sent_values: Mapping[str, object]) -> list[str]:
+    """Return a key per field, since a device can resend a change with only some of its fields."""
+    return [f"{sent_time}:{crc32(repr(entry).encode())}" for entry in sent_values.items()]
+
+
+def clamp_time(
+    record: SyncedRecord | None, sent_time: int, sent_values: Mapping[str, object], now: int
+) -> int:
     """Limit `sent_time` to `now`. A replayed change gets the time of its first delivery."""
-    clamped_times = record.clamped_times if record else {}
-    return clamped_times.get(str(sent_time), min(sent_time, now))
+    if record and record.clamped_times:
+        for key in _build_replay_keys(sent_time, sent_values):
+            if key in record.clamped_times:
+                return record.clamped_times[key]
+    return min(sent_time, now)
 
 
-def store_clamped_time(record: SyncedRecord, sent_time: int, clamped_time: int) -> None:
+def store_clamped_time(
+    record: SyncedRecord, sent_time: int, sent_values: Mapping[str, object], clamped_time: int
+) -> None:
     if sent_time != clamped_time:
-        entries = {**record.clamped_times, str(sent_time): clamped_time}.items()
+        new_entries = dict.fromkeys(_build_replay_keys(sent_time, sent_values), clamped_time)
+        entries = {**record.clamped_times, **new_entries}.items()
         oldest_first = sorted(entries, key=lambda entry: entry[1])
         record.clamped_times = dict(oldest_first[-_MAX_CLAMPED_TIME_COUNT:])
 

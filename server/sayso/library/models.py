@@ -39,7 +39,7 @@ class SyncedRecord(Base):
     merged_into_id: Mapped[UUID | None]
     # Field name -> time of its last write by a device, in epoch microseconds.
     field_times: Mapped[dict[str, int]] = mapped_column(JSONB, default={})
-    # Future timestamp sent by a device -> the time it was clamped to, so a replay clamps alike.
+    # Replay key of a write with a future timestamp -> its clamped time, so a replay clamps alike.
     clamped_times: Mapped[dict[str, int]] = mapped_column(JSONB, default={})
     # Field name -> id of the deleted parent that overwrote it, so a restore can revert it.
     cascade_sources: Mapped[dict[str, str]] = mapped_column(JSONB, default={})

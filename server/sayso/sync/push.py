@@ -49,22 +49,27 @@ def _apply_change(library: LibraryWriter, change: Change) -> SyncedRecord | None
     record = library.get(ENTITIES[change.entity].model, change.id)
     sent_time = field_times.convert_to_microseconds(change.updated_at)
     now = field_times.convert_to_microseconds(library.now)
-    time = field_times.clamp_time(record, sent_time, now)
-    values = _build_values(change, record, time)
+    sent_values: dict[str, Any] = dict(change.fields)
+    if change.deleted is not None:
+        sent_values["is_deleted"] = change.deleted
+    time = field_times.clamp_time(record, sent_time, sent_values, now)
+    values = _build_values(sent_values, record, time)
 
     was_deleted = record is not None and record.is_deleted
     if record:
         _edit_record(library, record, values, time)
     elif not (record := _create_record(library, change, values, time)):
         return None
-    field_times.store_clamped_time(record, sent_time, time)
+    field_times.store_clamped_time(record, sent_time, sent_values, time)
     return record if was_deleted and not record.is_deleted else None
 
 
-def _build_values(change: Change, record: SyncedRecord | None, time: int) -> dict[str, Any]:
-    values: dict[str, Any] = dict(change.fields)
-    if change.deleted is not None and not (record and record.merged_into_id):
-        values["is_deleted"] = change.deleted
+def _build_values(
+    sent_values: dict[str, Any], record: SyncedRecord | None, time: int
+) -> dict[str, Any]:
+    values = dict(sent_values)
+    if record and record.merged_into_id:
+        values.pop("is_deleted", None)
     if values.keys() & {"status", "done_at"}:
         values |= _complete_status(values, record if isinstance(record, Item) else None, time)
     return values

@@ -128,6 +128,17 @@ def test_replayed_future_change_does_not_override_a_later_edit(device):
     assert device.pull_item(item_id)["note"] == "correct clock"
 
 
+def test_change_with_the_timestamp_of_a_clamped_change_is_not_a_replay(device):
+    item_id = device.save_item()
+    future_change = move_to_future(build_change("item", item_id, title="fast clock"))
+    device.apply(future_change)
+    device.apply(move_to_present(build_change("item", item_id, note="earlier")))
+
+    device.apply({**future_change, "fields": {"note": "later"}})
+
+    assert device.pull_item(item_id)["note"] == "later"
+
+
 def test_replayed_push_writes_nothing(device):
     item = device.build_item("Dark", "tv")
     changes = [
