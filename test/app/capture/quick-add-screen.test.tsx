@@ -1,6 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { toNewItem } from '@/domain/capture/catalog-match';
+import { createFolder } from '@/domain/folders';
+import { createEmptyLibrary } from '@/domain/library';
 import { addCatalogRoutes } from '@dev/in-memory-server/catalog-routes';
 import { HttpError } from '@dev/in-memory-server/router';
 import { createCatalogEntry, DUNE_2021 } from '@test/support/catalog-entries';
@@ -76,6 +80,25 @@ describe('saving', () => {
     await waitFor(() => expect(getSavedItems()).toHaveLength(1));
     await pressButton('Undo');
     await waitFor(() => expect(getSavedItems()).toEqual([]));
+  });
+
+  test('saves into the last-used folder of the category', async () => {
+    const { account, getSavedItems } = await renderWithCatalog([], { isPremium: true });
+    const folderId = randomUUID();
+    await act(async () =>
+      account.applyEdits([
+        createFolder(createEmptyLibrary(account.user.id), folderId, 'Date night'),
+      ]),
+    );
+    await pressButton(/^Heat/);
+    await pressButton(/^Folder/);
+    await userEvent.press(await screen.findByRole('radio', { name: /^Date night/ }));
+    await pressButton('Back');
+    await pressButton('Add a recommendation');
+    await enterLine('dune');
+    await pressButton(SAVE_DUNE);
+    expect(await screen.findByText('Saved to Date night')).toBeOnTheScreen();
+    await waitFor(() => expect(getSavedItems()).toMatchObject([{ folderId }]));
   });
 
   test('a title saved as typed while offline requests enrichment', async () => {
