@@ -32,7 +32,7 @@ def build_word_term(word: str) -> int:
     return hash_term(word[:STEM_LENGTH])
 
 
-@lru_cache(maxsize=50_000)
+@lru_cache(maxsize=10_000)
 def build_prefix_terms(stem: str) -> tuple[int, ...]:
     return tuple([hash_term(stem[:length]) for length in range(1, len(stem) + 1)])
 

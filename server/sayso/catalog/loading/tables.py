@@ -16,7 +16,7 @@ from sayso.catalog.loading.search_rows import build_title_rows
 from sayso.catalog.models import CatalogTitle
 from sayso.catalog.terms import MIN_TYPO_LENGTH, STEM_LENGTH, build_typo_keys
 
-_STEM_BATCH_SIZE = 50_000
+_STEM_BATCH_SIZE = 10_000
 _DETAIL_COLUMNS = ", ".join(field.name for field in fields(Entry) if field.name != "id")
 
 _SELECT_ENTRIES = text(f"""
