@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Connection, text
 from sqlalchemy.orm import Session
 
 from sayso.catalog.arrays import format_array
@@ -26,14 +26,14 @@ def get_entries(session: Session, ids: Iterable[str]) -> dict[str, CatalogResult
     for entry_id in set(ids):
         with suppress(ValueError):
             valid_ids.append(str(UUID(entry_id)))
-    return fetch_results(session, valid_ids)
+    return fetch_results(session.connection(), valid_ids)
 
 
-def fetch_results(session: Session, ids: list[str]) -> dict[str, CatalogResult]:
+def fetch_results(connection: Connection, ids: list[str]) -> dict[str, CatalogResult]:
     """Return the entries by id. Each of `ids` must be a well-formed UUID."""
     if not ids:
         return {}
-    rows = session.connection().execute(_RESULTS, {"ids": format_array(ids)})
+    rows = connection.execute(_RESULTS, {"ids": format_array(ids)})
     names = list(rows.keys())
     return {
         row[0]: CatalogResult.model_validate(dict(zip(names, row, strict=True)))

@@ -1,32 +1,29 @@
 """The entry point of catalog and place search."""
 
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection
 
 from sayso.catalog.entries import fetch_results
 from sayso.catalog.schemas import CatalogResult
 from sayso.catalog.search.candidates import fetch_direct_candidates, fetch_relaxed_candidates
 from sayso.catalog.search.query import Location, parse_query
 from sayso.catalog.search.ranking import Match, MatchKind, rank_matches, score_candidates
-from sayso.catalog.search.statements import PLANNER_SETTINGS
 
 RESULT_LIMIT = 20
 _MIN_WORD_MATCHES = 3
 
 
 def search_entries(
-    session: Session, text: str, category: str | None = None, location: Location | None = None
+    connection: Connection, text: str, category: str | None = None, location: Location | None = None
 ) -> list[CatalogResult]:
     """Return the best entries for `text`. `location` biases a search of the category "place"."""
     query = parse_query(text, category, location)
     if not query.words:
         return []
-    connection = session.connection()
-    connection.execute(PLANNER_SETTINGS)
     matches = score_candidates(query, fetch_direct_candidates(connection, query))
     if _needs_relaxed_search(matches):
         matches += score_candidates(query, fetch_relaxed_candidates(connection, query))
     entry_ids = rank_matches(query, matches)[:RESULT_LIMIT]
-    results = fetch_results(session, entry_ids)
+    results = fetch_results(connection, entry_ids)
     return [results[entry_id] for entry_id in entry_ids if entry_id in results]
 
 
