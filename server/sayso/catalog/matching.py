@@ -53,7 +53,11 @@ def find_identified_entry(session: Session, scheme: str, value: str) -> CatalogR
     """Return the entry with an identifier in any category, or None unless there is exactly one."""
     identifier = format_identifier(scheme, value)
     entry_ids = [entry.id for entry in find_by_identifiers(session, [identifier])[identifier]]
-    return fetch_results(session.connection(), entry_ids).get(entry_ids[0]) if len(entry_ids) == 1 else None
+    return (
+        fetch_results(session.connection(), entry_ids).get(entry_ids[0])
+        if len(entry_ids) == 1
+        else None
+    )
 
 
 def _normalize_title(title: str) -> str:

@@ -26,7 +26,7 @@ _REPLACEMENTS = {
 _OPTIONAL_MARKS = re.compile(
     "[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u20d0-\u20ff\ufe00-\ufe0f]"
 )
-_ROMAN_NUMERALS = {"ii": "2", "iii": "3", "iv": "4", "v": "5", "vi": "6", "vii": "7", "viii": "8"}
+ROMAN_NUMERALS = {"ii": "2", "iii": "3", "iv": "4", "v": "5", "vi": "6", "vii": "7", "viii": "8"}
 
 
 class _FoldingTable(dict[int, str]):
@@ -78,4 +78,4 @@ def build_title_key(normalized_title: str) -> str:
     It ignores a leading article, spaces ("spider man") and the notation of a sequel number.
     """
     first_word, *other_words = strip_article(normalized_title).split(" ")
-    return first_word + "".join([_ROMAN_NUMERALS.get(word, word) for word in other_words])
+    return first_word + "".join([ROMAN_NUMERALS.get(word, word) for word in other_words])

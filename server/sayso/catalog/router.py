@@ -49,10 +49,16 @@ def search_places(
     return _run_search(runtime, query, "place", location)
 
 
-def _run_search(runtime: Runtime, query: str, category: str | None, location: Location | None) -> Response:
+def _run_search(
+    runtime: Runtime, query: str, category: str | None, location: Location | None
+) -> Response:
     """Serialize the results here, because FastAPI would validate them again in another thread."""
-    results = runtime.run_read(lambda connection: search_entries(connection, query, category, location))
-    return Response(CatalogResults(results=results).model_dump_json(), media_type="application/json")
+    results = runtime.run_read(
+        lambda connection: search_entries(connection, query, category, location)
+    )
+    return Response(
+        CatalogResults(results=results).model_dump_json(), media_type="application/json"
+    )
 
 
 @router.get("/catalog/lookup")

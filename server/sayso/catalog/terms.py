@@ -9,7 +9,7 @@ import re
 from functools import cache, lru_cache
 from zlib import crc32
 
-from sayso.catalog.normalization import normalize_text
+from sayso.catalog.normalization import ROMAN_NUMERALS, normalize_text
 
 STEM_LENGTH = 6
 MIN_TYPO_LENGTH = 3
@@ -21,6 +21,13 @@ _INNER_PUNCTUATION = re.compile(r"\w[^\w'’]+\w")
 _ELIDED_ARTICLE = re.compile(r"\b[dlDL]['’](\w+)")
 # Thai, kana and Han characters, which are written without spaces between words.
 _UNSPACED_RUN = re.compile("[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]+")
+_NUMBER_NAMES = "one two three four five six seven eight nine ten eleven twelve thirteen"
+_DIGITS_BY_NAME = {name: str(number) for number, name in enumerate(_NUMBER_NAMES.split(), start=1)}
+_NUMBER_SPELLINGS = {
+    **ROMAN_NUMERALS,
+    **_DIGITS_BY_NAME,
+    **{digits: name for name, digits in _DIGITS_BY_NAME.items()},
+}
 
 
 def hash_term(text: str) -> int:
@@ -69,6 +76,11 @@ def list_extra_words(text: str) -> list[str]:
         for run in _UNSPACED_RUN.findall(normalize_text(text)):
             words += [run[start : start + 2 * STEM_LENGTH] for start in range(len(run))]
     return words
+
+
+def list_number_spellings(words: list[str]) -> list[str]:
+    """Return the other spellings of the numbers among `words`: "2" for "ii", "twelve" for "12"."""
+    return [_NUMBER_SPELLINGS[word] for word in words if word in _NUMBER_SPELLINGS]
 
 
 def build_typo_keys(text: str) -> list[int]:

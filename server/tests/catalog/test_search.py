@@ -10,7 +10,7 @@ from tests.support.catalog import load_rows
 
 OBSCURE_TITLES = [
     *("The", "Love", "Up", "Godfather", "Matrix Revisited", "Harry", "Potter's Field", "Dune Girl"),
-    *("L'Avventura Nuova", "Rocky II", "÷", "100% Wolf", "M*A*S*H Bloopers", "Брат", "Blue Moon"),
+    *("L'Avventura Nuova", "Rocky II", "÷", "100% Wolf", "M*A*S*H Bloopers", "Брат"),
 ]
 
 
@@ -39,11 +39,13 @@ def find_titles():
         ("shaw redem", "The Shawshank Redemption (1994)"),
         ("AMELIE", "Amélie (2001)"),
         ("schindlers list", "Schindler's List (1993)"),
-        ("walle", "WALL-E (2008)"),
+        ("walle", "WALL·E (2008)"),
         ("spiderman into", "Spider-Man: Into the Spider-Verse (2018)"),
         ("mash bloop", "M*A*S*H Bloopers (1961)"),
         ("avventura nuova", "L'Avventura Nuova (1961)"),
         ("rocky 2", "Rocky II (1961)"),
+        ("godfather 2", "The Godfather Part II (1974)"),
+        ("twelve angry men", "12 Angry Men (1957)"),
         ("100% wolf", "100% Wolf (1961)"),
         ("÷", "÷ (1961)"),
     ],

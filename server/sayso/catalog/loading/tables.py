@@ -4,16 +4,14 @@ Rows travel as one JSON document per statement, which costs far less Python time
 """
 
 from dataclasses import fields
-from typing import cast
 
 import orjson
-from sqlalchemy import Table, text
+from sqlalchemy import Engine, text
 from sqlalchemy.orm import Session
 
 from sayso.catalog.arrays import format_array
 from sayso.catalog.loading.merging import Entry
 from sayso.catalog.loading.search_rows import build_title_rows
-from sayso.catalog.models import CatalogTitle
 from sayso.catalog.terms import MIN_TYPO_LENGTH, STEM_LENGTH, build_typo_keys
 
 _STEM_BATCH_SIZE = 10_000
@@ -78,10 +76,7 @@ def update_vocabulary(session: Session) -> None:
         session.execute(_INSERT_STEMS, parameters)
 
 
-def optimize_indexes(session: Session) -> None:
-    """Merge the GIN pending lists, which every search would scan, and update the statistics."""
-    for index in cast(Table, CatalogTitle.__table__).indexes:
-        if index.dialect_options["postgresql"]["using"] == "gin":
-            statement = text("SELECT gin_clean_pending_list(CAST(:name AS regclass))")
-            session.execute(statement, {"name": index.name})
-    session.execute(text("ANALYZE catalog_titles (category, title_key, popularity)"))
+def vacuum_search_tables(engine: Engine) -> None:
+    """Merge the GIN pending lists, which every search would scan, and allow index-only scans."""
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text("VACUUM (TRUNCATE false) catalog_titles, catalog_stems"))

@@ -27,10 +27,12 @@ def read_overture(paths: Sequence[Path], context: ReadContext) -> Iterator[Sourc
 def _iterate_features(lines: Iterator[bytes]) -> Iterator[bytes]:
     """Yield the JSON text of each feature. A small collection may be on a single line."""
     for line in lines:
-        if not _COLLECTION_START.match(line):
-            yield line.removeprefix(b"]}").removesuffix(b",")
-        elif line.endswith(b"]}"):
+        is_first = _COLLECTION_START.match(line)
+        is_last = line == b"]}" or line.endswith(b"}]}")
+        if is_first and is_last:
             yield from map(orjson.dumps, orjson.loads(line)["features"])
+        elif not is_first:
+            yield line.removesuffix(b"]}" if is_last else b",")
 
 
 def _parse_feature(text: bytes) -> SourceRecord | None:

@@ -111,7 +111,8 @@ def _build_corrected_term_groups(connection: Connection, words: list[str]) -> li
     ]
     stems = set(
         (
-            connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": format_array(probes)}) or ""
+            connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": format_array(set(probes))})
+            or ""
         ).split()
     )
     # The last word of a query may be incomplete, so a prefix of a stem counts as known.

@@ -5,8 +5,9 @@ from sqlalchemy import Connection
 from sayso.catalog.entries import fetch_results
 from sayso.catalog.schemas import CatalogResult
 from sayso.catalog.search.candidates import fetch_direct_candidates, fetch_relaxed_candidates
+from sayso.catalog.search.classification import MatchKind
 from sayso.catalog.search.query import Location, parse_query
-from sayso.catalog.search.ranking import Match, MatchKind, rank_matches, score_candidates
+from sayso.catalog.search.ranking import Match, rank_matches, select_matches
 
 RESULT_LIMIT = 20
 _MIN_WORD_MATCHES = 3
@@ -19,9 +20,9 @@ def search_entries(
     query = parse_query(text, category, location)
     if not query.words:
         return []
-    matches = score_candidates(query, fetch_direct_candidates(connection, query))
+    matches = select_matches(query, fetch_direct_candidates(connection, query))
     if _needs_relaxed_search(matches):
-        matches += score_candidates(query, fetch_relaxed_candidates(connection, query))
+        matches += select_matches(query, fetch_relaxed_candidates(connection, query))
     entry_ids = rank_matches(query, matches)[:RESULT_LIMIT]
     results = fetch_results(connection, entry_ids)
     return [results[entry_id] for entry_id in entry_ids if entry_id in results]

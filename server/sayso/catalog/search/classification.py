@@ -1,0 +1,122 @@
+"""Decides how a candidate matches a query."""
+
+from enum import IntEnum
+
+from rapidfuzz.distance import OSA
+
+from sayso.catalog.models import TIER_THRESHOLDS
+from sayso.catalog.normalization import ARTICLES, strip_article
+from sayso.catalog.search.candidates import Candidate
+from sayso.catalog.search.query import OPTIONAL_WORDS, SearchQuery
+from sayso.catalog.terms import MIN_TYPO_LENGTH
+
+_DESCRIPTIVE_WORDS = OPTIONAL_WORDS | {
+    *("movie", "film", "tv", "show", "series", "season", "book", "novel", "album", "podcast"),
+    *("restaurant", "bar", "cafe"),
+}
+
+
+class MatchKind(IntEnum):
+    """How a candidate matches the query. The value is the bonus."""
+
+    EXACT_TITLE = 80
+    TITLE_WITH_CREATOR_OR_YEAR = 75
+    FIRST_WORDS = 65
+    TITLE_VARIANT = 50
+    """The title differs in spaces, in numerals or by an article that the query omits."""
+    FIRST_WORD = 48
+    CREATOR = 46
+    FIRST_WORD_PREFIX = 42
+    TITLE_WITHOUT_TYPED_ARTICLE = 35
+    MISSPELLED_TITLE = 30
+    TITLE_PREFIX_IGNORING_SPACES = 26
+    TITLE_PHRASE = 25
+    WORDS = 12
+    MISSPELLED_WORDS = -10
+    TITLE_WITH_UNKNOWN_WORDS = -20
+
+
+def classify_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
+    """Return None if `candidate` does not match."""
+    return _classify_title_match(query, candidate) or _classify_other_match(query, candidate)
+
+
+def _classify_title_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
+    """Classify a query that is the title or its beginning, without a mistake."""
+    title = candidate.title
+    if title == query.text:
+        return MatchKind.EXACT_TITLE
+    if candidate.title_key == query.title_key:
+        has_extra_article = query.words[0] in ARTICLES and title == strip_article(title)
+        return (
+            MatchKind.TITLE_WITHOUT_TYPED_ARTICLE if has_extra_article else MatchKind.TITLE_VARIANT
+        )
+    spellings = (f"{title} ", f"{strip_article(title)} ")
+    if not spellings[0].startswith(query.text) and not spellings[1].startswith(query.text):
+        return None
+    if len(query.words) > 1:
+        return MatchKind.FIRST_WORDS
+    is_whole_word = any(spelling.startswith(f"{query.text} ") for spelling in spellings)
+    return MatchKind.FIRST_WORD if is_whole_word else MatchKind.FIRST_WORD_PREFIX
+
+
+def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
+    missing_words = [word for word in query.required_words if f" {word}" not in candidate.words]
+    if not missing_words and _is_title_with_context(query, candidate):
+        return MatchKind.TITLE_WITH_CREATOR_OR_YEAR
+    compact_title = candidate.title.replace(" ", "")
+    if compact_title == query.compact_text:
+        return MatchKind.TITLE_VARIANT
+    if f" {query.text} " in f" {candidate.creator} " and query.text not in OPTIONAL_WORDS:
+        return MatchKind.CREATOR
+    if _is_one_edit_apart(query.title_key, candidate.title_key) or _is_one_edit_apart(
+        query.compact_text, compact_title
+    ):
+        return MatchKind.MISSPELLED_TITLE
+    if candidate.title_key.startswith(query.compact_text):
+        return MatchKind.TITLE_PREFIX_IGNORING_SPACES
+    if not missing_words:
+        is_phrase = f" {strip_article(query.text)}" in f" {candidate.title}"
+        return MatchKind.TITLE_PHRASE if is_phrase else MatchKind.WORDS
+    if len(missing_words) <= 2 and all(_has_similar_word(candidate, w) for w in missing_words):
+        return MatchKind.MISSPELLED_WORDS
+    if _is_title_with_unknown_words(query, candidate):
+        return MatchKind.TITLE_WITH_UNKNOWN_WORDS
+    return None
+
+
+def _is_title_with_context(query: SearchQuery, candidate: Candidate) -> bool:
+    """Return whether `query` is the title plus whole words of the creator, year or address."""
+    before, title, after = f" {query.text} ".partition(f" {strip_article(candidate.title)} ")
+    context = candidate.words[len(candidate.title) + 1 :] + " "
+    return bool(title) and all(
+        word in OPTIONAL_WORDS or f" {word} " in context for word in f"{before} {after}".split()
+    )
+
+
+def _is_title_with_unknown_words(query: SearchQuery, candidate: Candidate) -> bool:
+    """Return whether `query` is the title followed by words that do not contradict the entry.
+
+    Examples are "dune movie", a year that is slightly off, and a creator that the entry lacks.
+    """
+    title, text = strip_article(candidate.title), strip_article(query.text)
+    if not text.startswith(f"{title} "):
+        return False
+    other_words = text[len(title) :].split()
+    if not candidate.creator and candidate.popularity >= TIER_THRESHOLDS[-1]:
+        return len(other_words) <= 3
+    return all(word in _DESCRIPTIVE_WORDS or word.isdigit() for word in other_words)
+
+
+def _has_similar_word(candidate: Candidate, word: str) -> bool:
+    """Return whether `word` is one edit from a word of `candidate` or from a long prefix of one."""
+    prefix_lengths = range(len(word) - 1, len(word) + 2) if len(word) > 4 else [len(word) + 2]
+    return not word.isdigit() and any(
+        _is_one_edit_apart(word, other[:length])
+        for other in candidate.words.split()
+        for length in prefix_lengths
+    )
+
+
+def _is_one_edit_apart(typed: str, stored: str) -> bool:
+    return len(typed) >= MIN_TYPO_LENGTH and OSA.distance(typed, stored, score_cutoff=1) <= 1
