@@ -1,5 +1,6 @@
 """Decides how a candidate matches a query."""
 
+import re
 from enum import IntEnum
 
 from rapidfuzz.distance import OSA
@@ -10,6 +11,7 @@ from sayso.catalog.search.candidates import Candidate
 from sayso.catalog.search.query import OPTIONAL_WORDS, SearchQuery
 from sayso.catalog.terms import MIN_TYPO_LENGTH
 
+_DIGIT = re.compile("[0-9]")
 _DESCRIPTIVE_WORDS = OPTIONAL_WORDS | {
     *("movie", "film", "tv", "show", "series", "season", "book", "novel", "album", "podcast"),
     *("restaurant", "bar", "cafe"),
@@ -72,7 +74,9 @@ def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind
     if _is_one_edit_apart(query.title_key, candidate.title_key) or _is_one_edit_apart(
         query.compact_text, compact_title
     ):
-        return MatchKind.MISSPELLED_TITLE
+        # A different number more often names a sequel than it is a typo.
+        has_same_digits = _DIGIT.findall(query.title_key) == _DIGIT.findall(candidate.title_key)
+        return MatchKind.MISSPELLED_TITLE if has_same_digits else MatchKind.MISSPELLED_WORDS
     if candidate.title_key.startswith(query.compact_text):
         return MatchKind.TITLE_PREFIX_IGNORING_SPACES
     if not missing_words:
