@@ -38,7 +38,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   // A test's time includes transpiling the modules that it loads lazily, when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // Each test file loads the whole app, and Jest retains that memory until its worker restarts.
   workerIdleMemoryLimit: '1500MB',
   projects: [

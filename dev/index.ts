@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
@@ -21,11 +21,12 @@ function createDevServices(): Services {
     return window.services;
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return {
-    ...createPhoneServices(getApiUrl(hostname)),
-    billing: new FakeBilling(),
-    push: new FakePush(),
-  };
+  const phoneServices = createPhoneServices(getApiUrl(hostname));
+  // Expo Go has no share extension, and on iOS expo-sharing throws when asked for its payloads.
+  if (isRunningInExpoGo()) {
+    phoneServices.sharing = { ...phoneServices.sharing, onIncomingShare: () => () => undefined };
+  }
+  return { ...phoneServices, billing: new FakeBilling(), push: new FakePush() };
 }
 
 const services = createDevServices();

@@ -1,7 +1,6 @@
 import type { Network } from '@/services/network';
 
 export const browserNetwork: Network = {
-  isOnline: async () => navigator.onLine,
   onChange(listener) {
     const controller = new AbortController();
     window.addEventListener('online', () => listener(true), { signal: controller.signal });
