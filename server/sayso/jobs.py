@@ -5,6 +5,7 @@ from sqlalchemy.exc import OperationalError
 
 from sayso.accounts import tasks as accounts
 from sayso.artwork import tasks as artwork
+from sayso.core.clock import get_current_time
 from sayso.core.jobs import Job
 from sayso.core.runtime import Runtime
 from sayso.imports import tasks as imports
@@ -19,6 +20,7 @@ MAX_RETRY_DELAY_SECONDS = 60
 
 
 def create_worker(runtime: Runtime) -> Celery:
+    runtime.celery.conf.beat_schedule = {}
     for job in JOBS:
         _register_job(runtime, job)
     return runtime.celery
@@ -37,7 +39,10 @@ def _register_job(runtime: Runtime, job: Job) -> None:
         job.function(runtime, **arguments)
 
     if job.interval is not None:
-        interval_seconds = job.interval.total_seconds()
-        runtime.celery.add_periodic_task(
-            interval_seconds, run_job.s(), name=job.name, expires=interval_seconds
-        )
+        runtime.celery.conf.beat_schedule[job.name] = {
+            "task": job.name,
+            "schedule": job.interval,
+            # Due at once, so that frequent restarts cannot postpone a daily job forever.
+            "last_run_at": get_current_time() - job.interval,
+            "options": {"expires": job.interval.total_seconds()},
+        }

@@ -1,5 +1,6 @@
 """Apple's side of Sign in with Apple: signing keys, code exchange and token revocation."""
 
+import logging
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Protocol
@@ -10,6 +11,8 @@ import jwt
 from sayso.core.clock import get_current_time
 from sayso.core.errors import ApiError
 from sayso.core.settings import ConfigurationError, Settings
+
+logger = logging.getLogger(__name__)
 
 APPLE_ISSUER = "https://appleid.apple.com"
 REQUEST_TIMEOUT_SECONDS = 5
@@ -79,7 +82,7 @@ class HttpAppleClient:
         response = self._post_form(
             "/auth/token", code=authorization_code, grant_type="authorization_code"
         )
-        if response.status_code == 400 and response.json().get("error") == "invalid_grant":
+        if _is_invalid_grant(response):
             raise InvalidAppleTokenError
         _require_success(response)
         tokens = response.json()
@@ -88,9 +91,12 @@ class HttpAppleClient:
         return AppleGrant(subject=claims["sub"], refresh_token=tokens["refresh_token"])
 
     def revoke_token(self, refresh_token: str) -> None:
-        _require_success(
-            self._post_form("/auth/revoke", token=refresh_token, token_type_hint="refresh_token")
+        response = self._post_form(
+            "/auth/revoke", token=refresh_token, token_type_hint="refresh_token"
         )
+        # A token that Apple no longer knows needs no revocation.
+        if not _is_invalid_grant(response):
+            _require_success(response)
 
     def _post_form(self, path: str, **fields: str) -> httpx.Response:
         credentials = {"client_id": self.client_id, "client_secret": self._create_client_secret()}
@@ -113,6 +119,11 @@ class HttpAppleClient:
         return jwt.encode(claims, self._private_key, "ES256", headers={"kid": self._key_id})
 
 
+def _is_invalid_grant(response: httpx.Response) -> bool:
+    return response.status_code == 400 and response.json().get("error") == "invalid_grant"
+
+
 def _require_success(response: httpx.Response) -> None:
     if not response.is_success:
+        logger.warning("Apple answered %s with %d", response.url.path, response.status_code)
         raise AppleUnavailableError(f"Apple answered with HTTP status {response.status_code}.")

@@ -9,6 +9,8 @@ from sqlalchemy.orm import DeclarativeBase
 from sayso.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Detects a database host that vanished without closing its connections, as in a failover.
+DEAD_PEER_TIMEOUT_SECONDS = 30
 
 
 class Base(DeclarativeBase):
@@ -52,6 +54,8 @@ def _create_engine(settings: Settings, planner_options: str, **engine_options: A
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "keepalives_idle": DEAD_PEER_TIMEOUT_SECONDS,
+            "tcp_user_timeout": DEAD_PEER_TIMEOUT_SECONDS * 1000,
             "options": f"-c timezone=UTC -c jit=off {planner_options}",
         },
         **engine_options,

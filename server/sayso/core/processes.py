@@ -9,6 +9,8 @@ from celery import Celery
 # Longer than the idle timeout of common proxies, so that the proxy closes a connection first.
 KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# uvicorn's default of 5 s kills a process that is still importing on a busy machine.
+PROCESS_HEALTH_CHECK_SECONDS = 30
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
@@ -24,6 +26,7 @@ def run_api_server(
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # Compression state would double the memory of an idle connection.
         ws_per_message_deflate=False,

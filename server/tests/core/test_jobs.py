@@ -1,7 +1,10 @@
 import pytest
 
+from dev.processes import run_module, wait_until
 from sayso import jobs
+from sayso.core.clock import get_current_time
 from sayso.core.jobs import Job
+from sayso.core.rate_limits import RateLimitCounter
 from sayso.core.runtime import Runtime
 
 
@@ -37,3 +40,15 @@ def test_every_periodic_job_is_scheduled(runtime):
     celery = jobs.create_worker(Runtime(runtime.settings, runtime.adapters))
 
     assert set(celery.conf.beat_schedule) == {job.name for job in jobs.JOBS if job.interval}
+
+
+def test_starting_worker_runs_periodic_jobs_at_once(runtime, settings):
+    with runtime.transaction() as session:
+        session.add(RateLimitCounter(key_digest=b"key", hit_count=1, expires_at=get_current_time()))
+
+    def is_counter_deleted():
+        with runtime.transaction() as session:
+            return session.get(RateLimitCounter, b"key") is None
+
+    with run_module(settings, ["dev", "worker"]):
+        assert wait_until(is_counter_deleted)

@@ -7,6 +7,7 @@ from sayso.adapters.push import PushTokenRejectedError, PushUnavailableError
 from sayso.sharing.models import InboxEntry
 from sayso.sharing.push import deliver_pending_pushes
 from tests.support.sharing import deliver_item, get_unread_count, send_item, set_entry_state
+from tests.support.sync_client import SyncClient, build_change
 
 pytestmark = pytest.mark.usefixtures("connection")
 
@@ -132,3 +133,12 @@ def test_rejected_token_is_removed(sam, priya, push_sender, run_jobs):
     run_jobs()
 
     assert priya.client.get("/account/push").json()["pushToken"] is None
+
+
+def test_notification_uses_the_linked_persons_name(sam, priya, push_sender, run_jobs):
+    SyncClient(priya).apply(build_change("person", name="Sammy", connectionUserId=str(sam.id)))
+    send_item(sam, priya)
+
+    run_jobs()
+
+    assert push_sender.deliveries[0][1].title == "Sammy recommends Dune"
