@@ -120,6 +120,10 @@ def test_short_common_query_puts_a_well_known_title_first(find_titles, query):
     assert "(1961)" not in find_titles(query, None)[0]
 
 
+def test_article_and_one_letter_complete_to_titles_that_start_so(find_titles):
+    assert all(title.startswith("The M") for title in find_titles("the m")[:2])
+
+
 def test_obscure_title_typed_in_full_comes_first(find_titles):
     assert find_titles("harry")[0] == "Harry (1961)"
 

@@ -109,22 +109,19 @@ def _build_corrected_term_groups(connection: Connection, words: list[str]) -> li
         for spelling, length in word_spellings
         for probe in build_typo_probes(spelling, length)
     ]
-    stems = set(
-        (
-            connection.scalar(statements.SIMILAR_STEMS, {"typo_probes": format_array(set(probes))})
-            or ""
-        ).split()
-    )
+    parameters = {"typo_probes": format_array(set(probes))}
+    joined_stems = f" {connection.scalar(statements.SIMILAR_STEMS, parameters) or ''}"
+    stems = joined_stems.split()
     # The last word of a query may be incomplete, so a prefix of a stem counts as known.
     unknown_words = [
-        word
-        for word in words
-        if spellings[word] and not any(stem.startswith(word[:STEM_LENGTH]) for stem in stems)
+        word for word in words if spellings[word] and f" {word[:STEM_LENGTH]}" not in joined_stems
     ]
     groups = {word: {build_word_term(word)} for word in words}
     for word in unknown_words or words:
-        for spelling, _ in spellings[word]:
-            matches = process.extract_iter(spelling, stems, scorer=OSA.distance, score_cutoff=1)
+        for spelling in {spelling for spelling, _ in spellings[word]}:
+            matches = process.extract(
+                spelling, stems, scorer=OSA.distance, score_cutoff=1, limit=None
+            )
             groups[word].update(build_word_term(match[0]) for match in matches)
     return [sorted(group) for group in groups.values()]
 

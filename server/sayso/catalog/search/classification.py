@@ -25,7 +25,7 @@ class MatchKind(IntEnum):
     TITLE_WITH_CREATOR_OR_YEAR = 75
     FIRST_WORDS = 65
     TITLE_VARIANT = 50
-    """The title differs in spaces, in numerals or by an article that the query omits."""
+    """The whole title, with or without context, but for its spaces, numerals or article."""
     FIRST_WORD = 48
     CREATOR = 46
     FIRST_WORD_PREFIX = 42
@@ -49,7 +49,7 @@ def _classify_title_match(query: SearchQuery, candidate: Candidate) -> MatchKind
     if title == query.text:
         return MatchKind.EXACT_TITLE
     if candidate.title_key == query.title_key:
-        has_extra_article = query.words[0] in ARTICLES and title == strip_article(title)
+        has_extra_article = _has_extra_article(query, candidate)
         return (
             MatchKind.TITLE_WITHOUT_TYPED_ARTICLE if has_extra_article else MatchKind.TITLE_VARIANT
         )
@@ -65,7 +65,10 @@ def _classify_title_match(query: SearchQuery, candidate: Candidate) -> MatchKind
 def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
     missing_words = [word for word in query.required_words if f" {word}" not in candidate.words]
     if not missing_words and _is_title_with_context(query, candidate):
-        return MatchKind.TITLE_WITH_CREATOR_OR_YEAR
+        has_whole_title = f" {candidate.title} " in f" {query.text} "
+        if has_whole_title and not _has_extra_article(query, candidate):
+            return MatchKind.TITLE_WITH_CREATOR_OR_YEAR
+        return MatchKind.TITLE_VARIANT
     compact_title = candidate.title.replace(" ", "")
     if compact_title == query.compact_text:
         return MatchKind.TITLE_VARIANT
@@ -87,6 +90,10 @@ def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind
     if _is_title_with_unknown_words(query, candidate):
         return MatchKind.TITLE_WITH_UNKNOWN_WORDS
     return None
+
+
+def _has_extra_article(query: SearchQuery, candidate: Candidate) -> bool:
+    return query.words[0] in ARTICLES and candidate.title == strip_article(candidate.title)
 
 
 def _is_title_with_context(query: SearchQuery, candidate: Candidate) -> bool:

@@ -7,6 +7,7 @@ from sayso.catalog.normalization import ARTICLES, build_title_key, normalize_tex
 
 # People add and omit these freely, as in "dune by frank herbert".
 OPTIONAL_WORDS = ARTICLES | {"and", "by", "of"}
+_MAX_LITERAL_LENGTH = 6
 
 
 class Location(NamedTuple):
@@ -34,6 +35,9 @@ def parse_query(raw_text: str, category: str | None, location: Location | None) 
     words = text.split()
     # The last word may be incomplete: "the" can become "theory".
     required_words = [word for word in words[:-1] if word not in OPTIONAL_WORDS] + words[-1:]
+    # In a query as short as "the m", even the article narrows the results.
+    if len(text) <= _MAX_LITERAL_LENGTH:
+        required_words = words
     return SearchQuery(
         text=text,
         compact_text="".join(words),

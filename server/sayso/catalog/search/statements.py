@@ -16,8 +16,9 @@ from sayso.catalog.terms import CELL_SIZES
 Scope = Literal["works", "places", "nearby_places"]
 
 WORD_MATCH_LIMIT = 30
-# Bounds the sort of a word that is rare in one tier and common in the next.
 _MAX_SORTED_ROWS = 2000
+# Hundreds of matches among the less popular works only fill up the results, so a sample will do.
+_MAX_SAMPLED_ROWS = 250
 _COLUMNS = "CAST(entry_id AS text), title, title_key, creator, words, popularity, lat, lng"
 _DISTANCE = "(lat - :lat) ^ 2 + ((lng - :lng) * cos(radians(:lat))) ^ 2"
 
@@ -81,12 +82,13 @@ def _build_word_matches(scope: Scope, word_condition: str) -> str:
         f"""
         SELECT * FROM (
             SELECT {_COLUMNS} FROM catalog_titles
-            WHERE {tier_condition} AND {word_condition} LIMIT {_MAX_SORTED_ROWS}
+            WHERE {tier_condition} AND {word_condition}
+            LIMIT {_MAX_SAMPLED_ROWS if index > 0 and scope == "works" else _MAX_SORTED_ROWS}
         ) AS tier
         ORDER BY {_DISTANCE if scope == "nearby_places" else "popularity DESC"}
         LIMIT {WORD_MATCH_LIMIT}
         """
-        for tier_condition in _list_tier_conditions(scope)
+        for index, tier_condition in enumerate(_list_tier_conditions(scope))
     ]
     return f"SELECT * FROM ({_build_union(tiers)}) AS tiers LIMIT {WORD_MATCH_LIMIT}"
 
