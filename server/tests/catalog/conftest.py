@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import select
 
+from sayso.catalog.loading.pipeline import load_catalog
 from sayso.catalog.models import CatalogEntry
 
 
@@ -31,3 +32,14 @@ def read_entries(runtime):
             return session.scalars(query).all()
 
     return read
+
+
+@pytest.fixture
+def load_directory(runtime, tmp_path, read_entries):
+    """Call with a format to load `tmp_path` and get all entries."""
+
+    def load(dump_format):
+        assert load_catalog(runtime, [tmp_path], dump_format).rejection_examples == []
+        return read_entries()
+
+    return load

@@ -35,3 +35,11 @@ def load_entries(runtime, *rows):
     with runtime.transaction() as session:
         entries = get_entries(session, ids)
     return [entries[entry_id] for entry_id in ids]
+
+
+def assert_fields(entry, **expected):
+    assert {name: getattr(entry, name) for name in expected} == expected
+
+
+def join_json_lines(documents, separator="\n"):
+    return separator.join(map(json.dumps, documents))
