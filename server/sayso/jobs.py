@@ -9,10 +9,9 @@ from sayso.core.clock import get_current_time
 from sayso.core.jobs import Job
 from sayso.core.runtime import Runtime
 from sayso.imports import tasks as imports
-from sayso.library import tasks as library
 from sayso.sharing import tasks as sharing
 
-JOBS = [*accounts.JOBS, *library.JOBS, *artwork.JOBS, *sharing.JOBS, *imports.JOBS]
+JOBS = [*accounts.JOBS, *artwork.JOBS, *sharing.JOBS, *imports.JOBS]
 
 MAX_RETRY_COUNT = 8
 # Below the broker's visibility timeout, past which a waiting retry would be delivered twice.

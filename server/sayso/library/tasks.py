@@ -1,3 +1,0 @@
-from sayso.core.jobs import Job
-
-JOBS: list[Job] = []
