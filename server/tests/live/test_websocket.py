@@ -25,6 +25,10 @@ def wait_for_close(socket):
 
 def test_hint_reaches_only_its_user(api_url, runtime, account, create_account):
     with open_authenticated_socket(api_url, account.token) as socket:
+        # Skips the hints of every type that follow the hub's first subscription.
+        publish(runtime, account, "library")
+        wait_for_hint(socket, "library")
+
         publish(runtime, create_account(), "inbox")
         publish(runtime, account, "import")
 
