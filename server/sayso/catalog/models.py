@@ -105,8 +105,9 @@ class CatalogStem(Base):
 
     __tablename__ = "catalog_stems"
 
-    typo_key: Mapped[int] = mapped_column(primary_key=True)
-    stem: Mapped[str] = mapped_column(_BinaryText, primary_key=True)
+    typo_key: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    # The stems that have this key, joined by spaces.
+    stems: Mapped[str] = mapped_column(_BinaryText)
 
 
 class CatalogSource(Base):

@@ -83,20 +83,28 @@ def list_number_spellings(words: list[str]) -> list[str]:
     return [_NUMBER_SPELLINGS[word] for word in words if word in _NUMBER_SPELLINGS]
 
 
-def build_typo_keys(text: str) -> list[int]:
-    """Return a key for each half of `text`. One edit leaves at least one half intact."""
-    length, middle = len(text), len(text) // 2
-    return [hash_term(f"{length}<{text[:middle]}"), hash_term(f"{length}>{text[middle:]}")]
+def build_typo_keys(text: str, length: int | None = None) -> list[int]:
+    """Return a key for `text` without each of its thirds. An edit in that third keeps the key.
+
+    With `length`, return the keys that `text` would have had at that length, before an edit.
+    """
+    length = length or len(text)
+    first_end, second_end, shift = length // 3, 2 * length // 3, len(text) - length
+    return [
+        hash_term(f"{length} *{text[max(first_end + shift, 0) :]}"),
+        hash_term(f"{length} {text[:first_end]}*{text[second_end + shift :]}"),
+        hash_term(f"{length} {text[:second_end]}*"),
+    ]
 
 
 def build_typo_probes(text: str, length: int) -> list[int]:
     """Return keys that cover every stored text of `length` characters one edit from `text`."""
-    middle = length // 2
-    head, tail = text[:middle], text[len(text) - (length - middle) :]
-    probes = [hash_term(f"{length}<{head}"), hash_term(f"{length}>{tail}")]
+    probes = build_typo_keys(text, length)
     if length == len(text):
-        # Transposing the two characters in the middle is the one edit that changes both halves.
-        probes.append(hash_term(f"{length}<{head[:-1]}{tail[0]}"))
+        # A transposition across a boundary is the one edit that changes two thirds.
+        for index in (length // 3, 2 * length // 3):
+            transposed = text[: index - 1] + text[index] + text[index - 1] + text[index + 1 :]
+            probes.append(build_typo_keys(transposed)[0])
     return probes
 
 

@@ -33,7 +33,7 @@ from sayso.catalog.readers.context import ReadContext
 from sayso.catalog.readers.formats import READERS, DumpFormat
 from sayso.core.runtime import Runtime
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 500
 _WRITER_COUNT = 3
 _LOAD_LOCK_ID = 2
 _LOAD_SETTINGS = text(

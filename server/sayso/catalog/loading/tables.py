@@ -38,12 +38,14 @@ _INSERT_TITLES = text("""
 _SELECT_NEW_STEMS = text(f"""
     SELECT left(word, {STEM_LENGTH}) FROM catalog_titles, string_to_table(words, ' ') AS word
     WHERE length(word) >= {MIN_TYPO_LENGTH}
-    EXCEPT SELECT stem FROM catalog_stems
+    EXCEPT SELECT string_to_table(stems, ' ') FROM catalog_stems
 """)
 _INSERT_STEMS = text("""
-    INSERT INTO catalog_stems (typo_key, stem)
-    SELECT * FROM unnest(CAST(:typo_keys AS integer[]), CAST(:stems AS text[]))
-    ON CONFLICT DO NOTHING
+    INSERT INTO catalog_stems (typo_key, stems)
+    SELECT typo_key, string_agg(stem, ' ')
+    FROM unnest(CAST(:typo_keys AS integer[]), CAST(:stems AS text[])) AS added(typo_key, stem)
+    GROUP BY typo_key
+    ON CONFLICT (typo_key) DO UPDATE SET stems = catalog_stems.stems || ' ' || excluded.stems
 """)
 
 
@@ -66,8 +68,8 @@ def insert_entries(session: Session, entries: list[Entry]) -> None:
 
 def update_vocabulary(session: Session) -> None:
     """Add the stems of the words that `catalog_stems` lacks."""
-    stems = session.scalars(_SELECT_NEW_STEMS, execution_options={"yield_per": _STEM_BATCH_SIZE})
-    for batch in stems.partitions():
+    stems = session.scalars(_SELECT_NEW_STEMS, execution_options={"stream_results": True})
+    for batch in stems.partitions(_STEM_BATCH_SIZE):
         rows = [(key, stem) for stem in batch for key in build_typo_keys(stem)]
         parameters = {
             "typo_keys": format_array(key for key, _ in rows),
@@ -77,6 +79,6 @@ def update_vocabulary(session: Session) -> None:
 
 
 def vacuum_search_tables(engine: Engine) -> None:
-    """Merge the GIN pending lists, which every search would scan, and allow index-only scans."""
+    """Merge the GIN pending lists, which every search would scan, and reclaim replaced rows."""
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text("VACUUM (TRUNCATE false) catalog_titles, catalog_stems"))

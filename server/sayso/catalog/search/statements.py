@@ -52,8 +52,8 @@ _MISSPELLED_TITLES = f"""
 """
 
 SIMILAR_STEMS = text(
-    "SELECT string_agg(stem, ' ') FROM unnest(CAST(:typo_probes AS integer[])) AS probe, "
-    "LATERAL (SELECT stem FROM catalog_stems WHERE typo_key = probe ORDER BY stem) AS match"
+    "SELECT string_agg(stems, ' ') FROM catalog_stems "
+    "WHERE typo_key = ANY(CAST(:typo_probes AS integer[]))"
 )
 
 

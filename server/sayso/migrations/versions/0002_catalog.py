@@ -64,9 +64,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "catalog_stems",
-        sa.Column("typo_key", sa.Integer(), nullable=False),
-        sa.Column("stem", sa.Text(collation="C"), nullable=False),
-        sa.PrimaryKeyConstraint("typo_key", "stem", name=op.f("pk_catalog_stems")),
+        sa.Column("typo_key", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("stems", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("typo_key", name=op.f("pk_catalog_stems")),
     )
     op.create_table(
         "catalog_titles",
