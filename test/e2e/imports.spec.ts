@@ -104,6 +104,7 @@ test('an unmatched note gets its details from the review list', async ({ user, o
   await page.getByRole('button', { name: /^Review 1 title/ }).click();
   await page.getByRole('button', { name: 'Find details for Poster Movi' }).click();
   await page.getByRole('button', { name: /Poster Movie/ }).click();
+  await page.getByRole('radio', { name: /From the catalog/ }).click();
 
   await expect(page.getByText('All reviewed')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 """Creates, corrects, starts and describes import jobs."""
 
 from pathlib import PurePosixPath
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from anyio import from_thread
@@ -27,7 +28,8 @@ MAX_FILE_NAME_LENGTH = 200
 
 def clean_file_name(name: str | None) -> str:
     """Return the end of the base name, where the extension is, in printable characters."""
-    printable = "".join(filter(str.isprintable, (name or "")[-MAX_FILE_NAME_LENGTH:]))
+    # React Native's FormData percent-encodes the name.
+    printable = "".join(filter(str.isprintable, unquote(name or "")[-MAX_FILE_NAME_LENGTH:]))
     return PurePosixPath(printable).name
 
 

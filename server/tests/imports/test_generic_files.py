@@ -185,6 +185,7 @@ def test_file_at_the_row_limit_is_accepted():
         ("list.csv", build_numbered_csv(5001), "too_many_rows"),
         ("list.txt", build_numbered_csv(5001), "too_many_rows"),
         ("list.json", json.dumps(["Heat"] * 5001), "too_many_rows"),
+        ("list.csv", "Title" + "\n" * 2_000_000, "too_many_rows"),
         ("list.csv", b"a" * (MAX_FILE_BYTES + 1), "file_too_large"),
         ("list.csv", "Title" + ",x" * 200, "too_many_columns"),
         ("list.csv", " \n", "empty_file"),

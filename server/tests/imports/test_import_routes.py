@@ -37,6 +37,12 @@ def test_preview_describes_the_file_without_changing_the_library(account):
     assert pull_library(account)["items"] == []
 
 
+def test_percent_encoded_file_name_is_decoded(account):
+    job = upload_file(account, "Title\nEmma\n", "My%20Books%20%C3%A9.csv").json()
+
+    assert (job["fileName"], job["preview"]["defaultCategory"]) == ("My Books é.csv", "book")
+
+
 def test_corrections_accumulate_until_the_start(account, run_jobs):
     job_id = upload_file(account, "Title,Pick\nx,Emma\n").json()["id"]
 

@@ -121,6 +121,11 @@ def test_trakt_episode_becomes_its_unfinished_show():
         (["Lupin\u00a0: Le retour: Saison\u00a01: Matthieu 7:13"], {("Lupin : Le retour", "tv")}),
         (["Maid: Limited Series: Ponies"], {("Maid", "tv")}),
         (["Stranger Things: Stranger Things 2: Chapter One: MADMAX"], {("Stranger Things", "tv")}),
+        (["Lupin: Część 2: Rozdział 6", "Lupin: 1. Kısım: Pilot"], {("Lupin", "tv")}),
+        (
+            ["Star Wars: Episode VIII: The Last Jedi"],
+            {("Star Wars: Episode VIII: The Last Jedi", "movie")},
+        ),
         (["Bodyguard: Episode 1"], {("Bodyguard", "tv")}),
         (["Beef: Birds", "Beef: Rapture", "Beef: Cry"], {("Beef", "tv")}),
         (

@@ -8,9 +8,10 @@ from sayso.imports.errors import (
     FileTooLargeError,
     NoListFoundError,
     SpreadsheetWorkbookError,
+    TooManyRowsError,
     UnsupportedFileTypeError,
 )
-from sayso.imports.limits import MAX_FILE_BYTES, MEBIBYTE
+from sayso.imports.limits import MAX_FILE_BYTES, MAX_LINE_COUNT, MEBIBYTE
 from sayso.imports.parsing.archive import is_archive, unpack_archive
 from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.rows import check_row_count, clean_row, compute_row_key, merge_row
@@ -40,8 +41,11 @@ def parse_file(document: Document, options: ImportOptions) -> ParsedFile:
     """
     _check_file(document.data)
     if is_archive(document.data):
-        parsed = _read_archive(unpack_archive(document.data), options)
+        members = unpack_archive(document.data)
+        _check_line_count(members)
+        parsed = _read_archive(members, options)
     else:
+        _check_line_count([document])
         parsed = _read_document(document, options)
     check_row_count(len(parsed.rows))
 
@@ -68,6 +72,12 @@ def _check_file(data: bytes) -> None:
         raise SpreadsheetWorkbookError
     if data.startswith(_UNSUPPORTED_SIGNATURES):
         raise UnsupportedFileTypeError
+
+
+def _check_line_count(documents: list[Document]) -> None:
+    counts = (max(each.data.count(b"\n"), each.data.count(b"\r")) for each in documents)
+    if sum(counts) > MAX_LINE_COUNT:
+        raise TooManyRowsError(f"The file has more than {MAX_LINE_COUNT:,} lines.")
 
 
 def _read_document(document: Document, options: ImportOptions) -> ParsedFile:

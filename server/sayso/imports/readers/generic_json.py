@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from pydantic import JsonValue
 
 from sayso.imports.errors import NoListFoundError
-from sayso.imports.limits import MAX_COLUMN_COUNT
+from sayso.imports.limits import MAX_COLUMN_COUNT, MAX_COLUMN_NAME_LENGTH
 from sayso.imports.parsing.delimited import Record
 from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.json_values import get_entries, get_text
@@ -65,7 +65,8 @@ def _flatten(entry: JsonValue) -> dict[str, str]:
     cells: dict[str, str] = {}
     for key, value in entry.items():
         if isinstance(value, dict):
-            cells.update({f"{key}.{name}": get_text(child) for name, child in value.items()})
+            prefix = key[:MAX_COLUMN_NAME_LENGTH]
+            cells.update({f"{prefix}.{name}": get_text(child) for name, child in value.items()})
         elif isinstance(value, list):
             cells[key] = ", ".join(filter(None, map(get_text, value)))
         else:

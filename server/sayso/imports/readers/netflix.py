@@ -10,16 +10,16 @@ from sayso.imports.parsing.types import ImportOptions, ParsedFile
 
 # The colon between show, season and episode. French titles have a space before their own colons.
 _SEPARATOR = re.compile(r"(?<!\s): ")
+# The label is translated, so it is recognized by its shape: "Staffel 2", "2. Sezon", "第2季".
 _SEASON_LABEL = re.compile(
-    r"(?:season|saison|staffel|temporada|stagione|seizoen|sezon|säsong|sæson|sesong|kausi|série"
-    r"|series|serie|part|partie|parte|teil|deel|volume|volumen|vol\.|book|livre|libro|buch"
-    r"|chapter|collection|сезон|シーズン|시즌)\s?(?:\d+\w?|[ivx]+|one|two|three|four|five|six)"
-    r"|\d+\S{0,2}\s(?:season|temporada|staffel|sezon|évad|kausi|řada)|第\s?\d+\s?季"
-    r"|limited series|mini-?s[eé]rie[sn]?|minissérie|série limitée|serie limitada",
+    r"[^\d\s]{1,12}\s?\d{1,2}(?:\D.*)?|\d{1,2}\S{0,2}\s\S+"
+    r"|(?:season|series|part|volume|book|chapter)\s\w+"
+    r"|limited series|s[eé]rie limit\w+|mini[-\s]?(?:ss?[eé]ri|dizi)\w*|collection",
     re.IGNORECASE,
 )
 _EPISODE_LABEL = re.compile(
-    r"(?:episode|épisode|episodio|episódio|folge|aflevering|odcinek|capítulo)\s\d+", re.IGNORECASE
+    r"(?:episode|épisode|episodio|episódio|folge|aflevering|odcinek|capítulo)\s\d+|pilot",
+    re.IGNORECASE,
 )
 # Two titles that share a prefix are usually a movie and its sequel.
 _MIN_UNLABELLED_EPISODE_COUNT = 3
@@ -79,7 +79,7 @@ def _find_labelled_show(segments: list[str]) -> str | None:
         # A final "Part 2" or "Volume 1" belongs to a movie: no episode follows it.
         has_episode = index < len(segments) - 1
         # A season can be named after its show: "Stranger Things: Stranger Things 2: MADMAX".
-        is_season = _SEASON_LABEL.fullmatch(segment) or segment.rstrip("0123456789 ") == segments[0]
+        is_season = _SEASON_LABEL.fullmatch(segment) or segment.startswith(segments[0])
         if (has_episode and is_season) or _EPISODE_LABEL.fullmatch(segment):
             return ": ".join(segments[:index])
     return None

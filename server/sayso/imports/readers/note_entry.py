@@ -21,6 +21,7 @@ _INLINE_RECOMMENDER = re.compile(r",? (?=(?:recommended|suggested) by )|, (?=fro
 _QUOTED = re.compile(r'["“]([^"“”]++)["”]')
 _PRONOUNS = frozenset(["me", "you", "us", "him", "her", "them", "myself"])
 _MAX_NAME_WORD_COUNT = 5
+_MAX_SEGMENT_COUNT = 8
 _MAX_YEARS_AHEAD = 10
 
 
@@ -30,7 +31,9 @@ def parse_entry(number: int, text: str, list_category: Category | None) -> Impor
     text = _EMPHASIS.sub(r"\2", _extract_links(row, text))
     text = _INLINE_RECOMMENDER.sub(" - ", text, count=1)
     text = _extract_remarks(row, text)
-    text = _PARENTHESES.sub(lambda match: _extract_parentheses(row, match), text)
+    text = _PARENTHESES.sub(
+        lambda match: _extract_parentheses(row, match), text, count=_MAX_SEGMENT_COUNT
+    )
     row.title = text.strip(" -–—:,") or row.link or text
     _extract_creator(row, row.category or list_category)
     if quoted := _QUOTED.fullmatch(row.title):
@@ -52,7 +55,7 @@ def _extract_links(row: ImportRow, text: str) -> str:
 
 def _extract_remarks(row: ImportRow, text: str) -> str:
     """Split at the first dash that introduces a year, a recommender or a lower-case remark."""
-    title, *segments = _DASH.split(text)
+    title, *segments = _DASH.split(text, maxsplit=_MAX_SEGMENT_COUNT)
     is_lower_case_title = title.islower()
     for index, segment in enumerate(segments):
         if _is_year(segment) and row.year is None:

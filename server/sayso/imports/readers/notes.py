@@ -19,6 +19,7 @@ from sayso.imports.readers.note_entry import parse_entry
 from sayso.library.types import Category
 
 _MAX_LINE_LENGTH = 4000
+_MAX_HEADING_LENGTH = 200
 _MAX_LINE_COUNT = 10 * MAX_ROW_COUNT
 
 _LIST_MARKUP = re.compile(
@@ -94,7 +95,7 @@ def _strip_markup(raw_lines: list[str]) -> list[_Line]:
 
 
 def _is_heading(line: _Line) -> bool:
-    words = split_words(line.text)
+    words = split_words(line.text[:_MAX_HEADING_LENGTH])
     subject = [word for word in words if word not in _HEADING_WORDS]
     is_category = bool(subject) and all(parse_category(word) for word in subject)
     if line.has_markup:
