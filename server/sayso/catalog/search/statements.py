@@ -18,7 +18,7 @@ Scope = Literal["works", "places", "nearby_places"]
 WORD_MATCH_LIMIT = 30
 _MAX_SORTED_ROWS = 2000
 # Hundreds of matches among the less popular works only fill up the results, so a sample will do.
-_MAX_SAMPLED_ROWS = 250
+_MAX_SAMPLED_ROWS = 120
 _COLUMNS = "CAST(entry_id AS text), title, title_key, creator, words, popularity, lat, lng"
 _DISTANCE = "(lat - :lat) ^ 2 + ((lng - :lng) * cos(radians(:lat))) ^ 2"
 
