@@ -19,7 +19,8 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // No `freezeOnBlur`: fast tab switches can leave the wrong tab shown (react-native-screens #4518).
+      screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: unreadCount }} />
