@@ -1,30 +1,18 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { getCalendars } from 'expo-localization';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
 
-import { Icon } from '@/components/ui/icon';
+import { CalendarDay } from '@/components/common/calendar-day';
+import { CalendarHeader } from '@/components/common/calendar-header';
 import { useTheme } from '@/contexts/theme-context';
 import { formatDate } from '@/lib/format';
-import { FONTS } from '@/lib/theme';
 
-function listMonthNames(month: 'long' | 'short'): string[] {
-  return Array.from({ length: 12 }, (_, index) => formatDate(new Date(2000, index), { month }));
-}
-
-function listDayNames(weekday: 'long' | 'short'): string[] {
-  // The list starts on Sunday, and 2 January 2000 was one.
-  return Array.from({ length: 7 }, (_, index) =>
-    formatDate(new Date(2000, 0, 2 + index), { weekday }),
-  );
-}
-
+// Calendar announces each month change to screen readers with these names.
 LocaleConfig.locales.device = {
-  monthNames: listMonthNames('long'),
-  monthNamesShort: listMonthNames('short'),
-  dayNames: listDayNames('long'),
-  dayNamesShort: listDayNames('short'),
+  ...LocaleConfig.locales[''],
+  monthNames: Array.from({ length: 12 }, (_, index) =>
+    formatDate(new Date(2000, index), { month: 'long' }),
+  ),
 };
 LocaleConfig.defaultLocale = 'device';
 
@@ -53,23 +41,12 @@ export function DateCalendar({ value, minDate, maxDate, onChange }: DateCalendar
       firstDay={(getCalendars()[0].firstWeekday ?? 1) - 1}
       markedDates={selectedDate ? { [selectedDate]: { selected: true } } : {}}
       showSixWeeks
-      renderArrow={(direction) => (
-        <Icon icon={direction === 'left' ? ChevronLeft : ChevronRight} color="primary" size={24} />
-      )}
+      customHeader={CalendarHeader}
+      dayComponent={CalendarDay}
       onDayPress={({ year, month, day }) => onChange(new Date(year, month - 1, day))}
-      theme={{
-        calendarBackground: colors.card,
-        monthTextColor: colors.foreground,
-        dayTextColor: colors.foreground,
-        todayTextColor: colors.primary,
-        textSectionTitleColor: colors['muted-foreground'],
-        textDisabledColor: colors['control-outline'],
-        selectedDayBackgroundColor: colors.primary,
-        selectedDayTextColor: colors['primary-foreground'],
-        textMonthFontFamily: FONTS['body-semibold'],
-        textDayFontFamily: FONTS['body-medium'],
-        textDayHeaderFontFamily: FONTS['body-semibold'],
-      }}
+      // Cancels the sheet's padding, so that a day is 44 points wide on a 320-point screen.
+      style={{ marginHorizontal: -20 }}
+      theme={{ calendarBackground: colors.card, weekVerticalMargin: 0 }}
     />
   );
 }
