@@ -109,10 +109,7 @@ test('a tap outside the save sheet keeps what was typed', async ({ user, openApp
   await openQuickAdd(page, 'poster movie');
   await clickButton(page, 'Save Poster Movie');
   await page.getByLabel('Your note').fill('With Mum');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Close' })
-    .click({ position: { x: 200, y: 40 } });
+  await page.getByRole('dialog').click({ position: { x: 200, y: 40 } });
 
   await expect(page.getByRole('button', { name: /^Open Poster Movie.*saved$/ })).toBeVisible();
   await expect.poll(() => user.getItems()).toMatchObject([{ note: 'With Mum' }]);

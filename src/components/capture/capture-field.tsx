@@ -11,6 +11,7 @@ import { useServices } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
 import type { TextRange } from '@/domain/capture/capture-line';
 import { MAX_CAPTURE_LENGTH } from '@/hooks/use-capture-input';
+import { useInputAppearance } from '@/hooks/use-input-appearance';
 import { cn } from '@/lib/cn';
 import { FONTS } from '@/lib/theme';
 
@@ -26,7 +27,8 @@ interface CaptureFieldProps {
 /** Quick Add's search field, which highlights the part of the line that names the recommender. */
 export function CaptureField({ error, ...props }: CaptureFieldProps) {
   const { t } = useTranslation(['capture', 'common']);
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const appearanceProps = useInputAppearance();
   const { HighlightedTextInput } = useServices();
   return (
     <View className="gap-2 px-4">
@@ -44,11 +46,9 @@ export function CaptureField({ error, ...props }: CaptureFieldProps) {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
-          keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           maxLength={MAX_CAPTURE_LENGTH}
-          placeholderTextColor={colors['muted-foreground']}
-          cursorColor={colors.primary}
+          {...appearanceProps}
           style={[styles.input, { color: colors.foreground }]}
           highlightStyle={{ color: colors.primary, fontFamily: FONTS['body-semibold'] }}
           {...props}

@@ -25,7 +25,7 @@ export function ItemSheetHeader({ subject, status, title, trailing }: ItemSheetH
             {status}
           </Text>
         </View>
-        <Text role="heading" variant="section" numberOfLines={2}>
+        <Text role="heading" aria-live="polite" variant="section" numberOfLines={2}>
           {title}
         </Text>
       </View>

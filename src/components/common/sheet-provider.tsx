@@ -41,19 +41,18 @@ export function SheetProvider({ children }: { children: ReactNode }) {
     return { showSheet };
   }, [dismissToast]);
 
+  const topSheet = openSheets.findLast((sheet) => !sheet.isClosing);
+
   return (
     <SheetsContext value={sheets}>
-      <View
-        collapsable={false}
-        aria-hidden={openSheets.some((sheet) => !sheet.isClosing)}
-        className="flex-1"
-      >
+      <View collapsable={false} aria-hidden={topSheet !== undefined} className="flex-1">
         {children}
       </View>
       {openSheets.map((sheet) => (
         <Sheet
           key={sheet.id}
           isClosing={sheet.isClosing}
+          isCovered={sheet !== topSheet}
           onCloseStart={sheet.startClosing}
           onCloseEnd={sheet.finishClosing}
         >

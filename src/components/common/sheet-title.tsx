@@ -10,7 +10,7 @@ interface SheetTitleProps {
 export function SheetTitle({ title, message }: SheetTitleProps) {
   return (
     <View className="gap-1">
-      <Text role="heading" variant="section" numberOfLines={3}>
+      <Text role="heading" aria-live="polite" variant="section" numberOfLines={3}>
         {title}
       </Text>
       {message ? <Text className="text-muted-foreground">{message}</Text> : null}

@@ -4,12 +4,12 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetBackground } from '@/components/common/sheet-background';
+import { SheetHandle } from '@/components/common/sheet-handle';
 import { CurrentSheetContext } from '@/contexts/sheet-context';
-import { useTheme } from '@/contexts/theme-context';
 import { useBackButton } from '@/hooks/use-back-button';
 import { GUTTER } from '@/lib/theme';
 
@@ -19,14 +19,14 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 interface SheetProps {
   children: ReactNode;
   isClosing: boolean;
+  /** True while another sheet is open above this one. */
+  isCovered: boolean;
   onCloseStart: () => void;
   onCloseEnd: () => void;
 }
 
 /** One bottom sheet of SheetProvider's stack. Features open sheets with `showSheet`. */
-export function Sheet({ children, isClosing, onCloseStart, onCloseEnd }: SheetProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+export function Sheet({ children, isClosing, isCovered, onCloseStart, onCloseEnd }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
@@ -52,18 +52,21 @@ export function Sheet({ children, isClosing, onCloseStart, onCloseEnd }: SheetPr
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         onPress={onCloseStart}
-        accessibilityLabel={t('actions.close')}
-        accessibilityHint=""
+        // A screen reader activates a view by tapping its center, which a tall sheet covers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
       />
     ),
-    [onCloseStart, t],
+    [onCloseStart],
   );
+  const renderHandle = useCallback(() => <SheetHandle onClose={onCloseStart} />, [onCloseStart]);
 
   return (
     <View
       role="dialog"
       aria-modal
-      aria-hidden={isClosing}
+      aria-hidden={isClosing || isCovered}
       onAccessibilityEscape={onCloseStart}
       style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? 'none' : 'auto' }]}
     >
@@ -78,8 +81,8 @@ export function Sheet({ children, isClosing, onCloseStart, onCloseEnd }: SheetPr
         topInset={insets.top}
         maxDynamicContentSize={windowHeight - insets.top - GUTTER}
         backdropComponent={renderBackdrop}
-        backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
-        handleIndicatorStyle={[styles.handle, { backgroundColor: colors.primary }]}
+        backgroundComponent={SheetBackground}
+        handleComponent={renderHandle}
         onClose={onCloseStart}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -91,13 +94,3 @@ export function Sheet({ children, isClosing, onCloseStart, onCloseEnd }: SheetPr
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-  handle: { width: 40 },
-});

@@ -102,6 +102,7 @@ export function ItemForm({ item }: { item: Item }) {
               name="year"
               label={t('form.year')}
               inputMode="numeric"
+              returnKeyType="done"
             />
             {category === 'tv' && (
               <FormField
@@ -110,6 +111,7 @@ export function ItemForm({ item }: { item: Item }) {
                 name="seasonCount"
                 label={t('seasons.title')}
                 inputMode="numeric"
+                returnKeyType="done"
               />
             )}
           </View>

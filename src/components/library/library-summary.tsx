@@ -33,8 +33,10 @@ export function LibrarySummary({ itemIds }: { itemIds: readonly string[] }) {
 
   return (
     <View className="flex-row items-center justify-between gap-3 px-4">
-      <Text variant="metadata" className="shrink">
-        <Text variant="metadataStrong">{formatNumber(itemIds.length - doneCount)}</Text>{' '}
+      <Text maxFontSizeMultiplier={1.3} variant="metadata" className="shrink">
+        <Text maxFontSizeMultiplier={1.3} variant="metadataStrong">
+          {formatNumber(itemIds.length - doneCount)}
+        </Text>{' '}
         {t('summary', { doneCount })}
       </Text>
       <Pressable
@@ -44,7 +46,11 @@ export function LibrarySummary({ itemIds }: { itemIds: readonly string[] }) {
         className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
       >
         <Icon icon={ArrowDownUp} size={14} color="muted-foreground" />
-        <Text variant="metadataStrong" className="shrink text-muted-foreground">
+        <Text
+          maxFontSizeMultiplier={1.3}
+          variant="metadataStrong"
+          className="shrink text-muted-foreground"
+        >
           {t(`sort.${sortOrder}`)}
         </Text>
       </Pressable>

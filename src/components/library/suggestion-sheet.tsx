@@ -77,11 +77,11 @@ export function SuggestionSheet({ candidates }: { candidates: readonly Item[] })
 
   return (
     <>
-      <View aria-live="polite" className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-4">
         <Cover subject={item} width={104} isRaised />
         <View className="flex-1 gap-1">
           <Text variant="label">{t('suggestion.title')}</Text>
-          <Text role="heading" variant="header" numberOfLines={3}>
+          <Text role="heading" aria-live="polite" variant="header" numberOfLines={3}>
             {item.title}
           </Text>
           <Text variant="metadata" numberOfLines={2}>

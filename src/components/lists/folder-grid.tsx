@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { isFolderLocked } from '@/domain/entitlements';
 import { countItemsByFolder, sortFolders } from '@/domain/folders';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLibrary } from '@/hooks/use-library';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { getFolderIcon, getFolderName } from '@/lib/folder-display';
@@ -22,7 +23,7 @@ export function FolderGrid() {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const requirePremium = usePremiumGate();
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const hasLargeText = useHasLargeText();
   const library = useLibrary((snapshot) => snapshot);
   const itemCounts = useMemo(() => countItemsByFolder(library), [library]);
 

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/common/screen-scroll-view';
 import { ConnectionList } from '@/components/sharing/connection-list';
@@ -42,7 +42,7 @@ export function ConnectionsView({ linkCode, onConnected }: ConnectionsViewProps)
   // Someone who followed a link came to connect, so their own invite moves to the end.
   const ownInvite = displayName ? <InviteCard /> : <InviteIntroCard />;
   return (
-    <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+    <ScreenScrollView {...refreshProps}>
       {isOffline && (
         <Notice
           icon={CloudOff}

@@ -25,7 +25,8 @@ export function NotificationsRow() {
         }
         trailing={
           <Switch
-            aria-label={title}
+            // Switch ignores `aria-label`.
+            accessibilityLabel={title}
             value={isActive}
             onValueChange={(isEnabled) => setEnabled(isEnabled)}
             thumbColor={THEME_COLORS.light.card}

@@ -6,6 +6,7 @@ import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { cn } from '@/lib/cn';
 
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
@@ -33,6 +34,7 @@ export function ListRow({
   className,
   ...props
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const chevron = props.onPress && <Icon icon={ChevronRight} color="muted-foreground" size={18} />;
   const content = (
     <>
@@ -42,9 +44,10 @@ export function ListRow({
         <Text variant="bodyStrong" className={cn(isDestructive && 'text-destructive')}>
           {title}
         </Text>
+        {value && hasLargeText ? <Text variant="metadata">{value}</Text> : null}
         {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <Text variant="small" numberOfLines={1} className="max-w-[50%] text-muted-foreground">
           {value}
         </Text>

@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string>({
         >
           <Text
             variant="metadataStrong"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
             className={cn('text-center', option.value !== value && 'text-muted-foreground')}
           >
             {option.label}

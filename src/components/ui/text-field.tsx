@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { CurrentSheetContext } from '@/contexts/sheet-context';
 import { useTheme } from '@/contexts/theme-context';
+import { useInputAppearance } from '@/hooks/use-input-appearance';
 import { cn } from '@/lib/cn';
 import { FONTS } from '@/lib/theme';
 
@@ -38,7 +39,8 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const appearanceProps = useInputAppearance();
   const { SheetTextInput } = useServices();
   // A sheet only moves above the keyboard for its own input component.
   const Input = use(CurrentSheetContext) ? SheetTextInput : TextInput;
@@ -61,10 +63,8 @@ export function TextField({
         )}
         <Input
           aria-label={label}
-          keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors['muted-foreground']}
-          cursorColor={colors.primary}
+          {...appearanceProps}
           style={[
             styles.input,
             props.multiline && styles.multiline,

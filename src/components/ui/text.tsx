@@ -1,6 +1,7 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { cn } from '@/lib/cn';
 
 const textVariants = cva('text-foreground', {
@@ -29,15 +30,23 @@ const textVariants = cva('text-foreground', {
 export type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
 
 export function Text({ variant, className, style, ...props }: TextProps) {
+  // React Native's Text implements neither the alert role nor `aria-live`.
+  const isLive = props.role === 'alert' || props['aria-live'] === 'polite';
+  useAnnouncement(isLive && typeof props.children === 'string' ? props.children : null);
+
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       className={cn(textVariants({ variant }), className)}
-      style={[styles.numerals, style]}
+      style={[styles.numerals, props.adjustsFontSizeToFit && styles.fitted, style]}
       {...props}
     />
   );
 }
 
-// Playfair Display defaults to old-style numerals.
-const styles = StyleSheet.create({ numerals: { fontVariant: ['lining-nums'] } });
+const styles = StyleSheet.create({
+  // Playfair Display defaults to old-style numerals.
+  numerals: { fontVariant: ['lining-nums'] },
+  // With a fixed line height, iOS can shrink fitted text to 4 points (react-native #52642).
+  fitted: { lineHeight: undefined },
+});
