@@ -7,6 +7,7 @@ import { App } from '@/app/app';
 import { createPhoneServices } from '@/services/phone-services';
 import type { Services } from '@/services/services';
 import { createBrowserServices } from '@dev/browser/browser-services';
+import { installPreviewStyles } from '@dev/browser/preview-styles';
 import { FakeBilling } from '@dev/fakes/fake-billing';
 import { FakePush } from '@dev/fakes/fake-push';
 
@@ -16,6 +17,7 @@ const getApiUrl = (hostname: string) =>
 
 function createDevServices(): Services {
   if (Platform.OS === 'web') {
+    installPreviewStyles();
     window.services = createBrowserServices(getApiUrl(window.location.hostname));
     window.configureServices?.(window.services);
     return window.services;
