@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { ZodMiniType } from 'zod/mini';
 
-import { useCurrentSheet } from '@/contexts/sheet-context';
+import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 
 interface SheetFormOptions<Values> {
   schema: ZodMiniType<Values, Values>;
@@ -21,30 +21,18 @@ export function useSheetForm<Values extends FieldValues>({
   onDismiss,
   onReopen,
 }: SheetFormOptions<Values>) {
-  const { closeSheet, isClosing } = useCurrentSheet();
   const form = useForm<Values>({ defaultValues, mode: 'onChange', resolver: zodResolver(schema) });
-  const isClosedByButton = useRef(false);
 
-  const handleClose = useEffectEvent(() => {
-    if (isClosedByButton.current) return;
+  const closeForm = useSheetDismissal(() => {
     const result = schema.safeParse(form.getValues());
     if (result.success) onDismiss(result.data);
     else onReopen(form.getValues());
   });
+
   const validateDefaultValues = useEffectEvent(() => {
     if (!schema.safeParse(form.getValues()).success) void form.trigger();
   });
-
-  useEffect(() => {
-    if (isClosing) handleClose();
-    else validateDefaultValues();
-  }, [isClosing]);
-
-  /** Closes the sheet without calling `onDismiss` or `onReopen`. */
-  function closeForm(): void {
-    isClosedByButton.current = true;
-    closeSheet();
-  }
+  useEffect(() => validateDefaultValues(), []);
 
   return { form, closeForm };
 }

@@ -20,3 +20,5 @@ export function createGoalSchema() {
     deadline: z.date(),
   });
 }
+
+export type GoalValues = z.infer<ReturnType<typeof createGoalSchema>>;

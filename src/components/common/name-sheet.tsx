@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
 import { SheetTitle } from '@/components/common/sheet-title';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
-import { useCurrentSheet } from '@/contexts/sheet-context';
+import { useCurrentSheet, useSheets } from '@/contexts/sheet-context';
+import { useSheetDiscardGuard } from '@/hooks/use-discard-guard';
 import { createRequiredText } from '@/schemas/text';
 
 interface NameSheetProps {
@@ -15,6 +16,8 @@ interface NameSheetProps {
   label: string;
   placeholder?: string;
   initialName?: string;
+  /** Unsaved input, shown in place of `initialName`. */
+  draftName?: string;
   maxLength: number;
   submitLabel?: string;
   /** Receives the trimmed name. A returned string is shown as the field's error and keeps the sheet open. */
@@ -22,24 +25,24 @@ interface NameSheetProps {
 }
 
 /** Asks for one short, required name: a person's, a folder's, a list's. */
-export function NameSheet({
-  title,
-  message,
-  label,
-  placeholder,
-  initialName = '',
-  maxLength,
-  submitLabel,
-  onSubmit,
-}: NameSheetProps) {
+export function NameSheet(props: NameSheetProps) {
+  const { title, message, label, placeholder, maxLength, submitLabel, onSubmit } = props;
+  const { initialName = '', draftName = initialName } = props;
   const { t } = useTranslation();
-  const { closeSheet } = useCurrentSheet();
+  const { showSheet } = useSheets();
+  const { isClosing } = useCurrentSheet();
   const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { name: initialName },
+    defaultValues: { name: draftName },
     resolver: zodResolver(
       z.object({ name: createRequiredText(maxLength, t('validation.nameRequired')) }),
     ),
   });
+  const { isSubmitting } = formState;
+  const typedName = useWatch({ control, name: 'name' }).trim();
+  const closeSheet = useSheetDiscardGuard(
+    typedName !== '' && typedName !== initialName && !isSubmitting,
+    () => showSheet(<NameSheet {...props} draftName={typedName} />),
+  );
 
   const submitName = handleSubmit(async ({ name }) => {
     const errorMessage = await onSubmit(name);
@@ -59,12 +62,13 @@ export function NameSheet({
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="submit"
-        onSubmitEditing={() => void submitName()}
+        // The field keeps the focus while the sheet closes, so Return can be pressed again.
+        onSubmitEditing={isSubmitting || isClosing ? undefined : () => void submitName()}
       />
       <Button
         size="large"
         label={submitLabel ?? t('actions.save')}
-        isLoading={formState.isSubmitting}
+        isLoading={isSubmitting}
         onPress={() => void submitName()}
       />
     </>

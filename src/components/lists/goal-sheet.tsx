@@ -13,29 +13,42 @@ import { Chip } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useCurrentSheet, useSheets } from '@/contexts/sheet-context';
+import { useSheets } from '@/contexts/sheet-context';
 import { CATEGORIES } from '@/domain/categories';
 import { createRecord, updateRecord } from '@/domain/edits';
 import { getGoalEnd } from '@/domain/goals';
 import type { Goal } from '@/domain/records';
+import { useSheetDiscardGuard } from '@/hooks/use-discard-guard';
 import { useApplyEdits } from '@/hooks/use-library';
 import { CATEGORY_ICONS } from '@/lib/category-icons';
 import { createId } from '@/lib/create-id';
 import { formatDate } from '@/lib/format';
-import { createGoalSchema } from '@/schemas/goal';
+import { createGoalSchema, type GoalValues } from '@/schemas/goal';
 
-/** Edits `goal`, or creates one without it. */
-export function GoalSheet({ goal }: { goal?: Goal }) {
+interface GoalSheetProps {
+  /** The goal to edit. Without it the sheet creates one. */
+  goal?: Goal;
+  /** Unsaved input to start from. */
+  draft?: GoalValues;
+}
+
+function getInitialValues(goal: Goal | undefined): GoalValues {
+  return goal
+    ? { category: goal.category, target: String(goal.target), deadline: getGoalEnd(goal) }
+    : { category: null, target: '5', deadline: addMonths(new Date(), 3) };
+}
+
+export function GoalSheet({ goal, draft }: GoalSheetProps) {
   const { t } = useTranslation(['premium', 'common']);
   const { showSheet } = useSheets();
-  const { closeSheet } = useCurrentSheet();
   const applyEdits = useApplyEdits();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, formState } = useForm({
     resolver: zodResolver(createGoalSchema()),
-    defaultValues: goal
-      ? { category: goal.category, target: String(goal.target), deadline: getGoalEnd(goal) }
-      : { category: null, target: '5', deadline: addMonths(new Date(), 3) },
+    defaultValues: draft ?? getInitialValues(goal),
   });
+  const closeSheet = useSheetDiscardGuard(formState.isDirty || draft !== undefined, () =>
+    showSheet(<GoalSheet goal={goal} draft={getValues()} />),
+  );
   const { value: category, onChange: setCategory } = useController({
     control,
     name: 'category',
