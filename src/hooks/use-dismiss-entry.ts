@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { setEntryState, type InboxEntry, type InboxEntryState } from '@/api/inbox';
 import { useApi } from '@/contexts/session-context';
@@ -7,12 +8,17 @@ import { useToast } from '@/contexts/toast-context';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useCacheEntry, useRefreshInbox } from '@/hooks/use-inbox';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 interface StateChange {
   entry: InboxEntry;
   state: InboxEntryState;
 }
 
-/** Returns a function that hides an entry optimistically and offers Undo. */
+/**
+ * Returns a function that hides an entry optimistically and offers Undo. All cards must share it:
+ * it ignores the second tap of a double tap, which hits the card that has moved up.
+ */
 export function useDismissEntry(): (entry: InboxEntry) => void {
   const { t } = useTranslation(['sharing', 'common']);
   const api = useApi();
@@ -33,7 +39,7 @@ export function useDismissEntry(): (entry: InboxEntry) => void {
     onSettled: () => void refreshInbox(),
   });
 
-  return (entry) => {
+  function dismissEntry(entry: InboxEntry): void {
     changeState({ entry, state: 'dismissed' });
     showToast({
       message: t('inbox.dismissed', { title: entry.payload.title }),
@@ -42,5 +48,10 @@ export function useDismissEntry(): (entry: InboxEntry) => void {
         onPress: () => changeState({ entry: { ...entry, state: 'dismissed' }, state: 'read' }),
       },
     });
-  };
+  }
+
+  return useDebouncedCallback(dismissEntry, DOUBLE_TAP_INTERVAL_MS, {
+    leading: true,
+    trailing: false,
+  });
 }

@@ -16,6 +16,7 @@ import { InboxSkeleton } from '@/components/sharing/inbox-skeleton';
 import { LoadError } from '@/components/sharing/load-error';
 import { Notice } from '@/components/sharing/notice';
 import { Button } from '@/components/ui/button';
+import { useDismissEntry } from '@/hooks/use-dismiss-entry';
 import { useInbox, useRefreshInbox } from '@/hooks/use-inbox';
 import { useMarkEntriesRead } from '@/hooks/use-mark-entries-read';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -34,6 +35,7 @@ export function InboxScreen() {
   } = useInbox();
   const isOffline = useIsOffline() || isOfflineError(error);
   const newEntryIds = useMarkEntriesRead(entries);
+  const dismissEntry = useDismissEntry();
   const refreshInbox = useRefreshInbox();
   const refreshProps = usePullToRefresh(refreshInbox);
   const listRef = useRef<FlashListRef<InboxEntry>>(null);
@@ -73,7 +75,11 @@ export function InboxScreen() {
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
         renderItem={({ item: entry }) => (
           <View className="pb-3">
-            <InboxEntryCard entry={entry} isNew={newEntryIds.has(entry.id)} />
+            <InboxEntryCard
+              entry={entry}
+              isNew={newEntryIds.has(entry.id)}
+              onDismiss={() => dismissEntry(entry)}
+            />
           </View>
         )}
         ListEmptyComponent={renderPlaceholder()}

@@ -12,14 +12,17 @@ import { useIsPremium } from '@/contexts/session-context';
 import { isCategoryLocked } from '@/domain/entitlements';
 import { getItem } from '@/domain/library';
 import { useAcceptEntry } from '@/hooks/use-accept-entry';
-import { useDismissEntry } from '@/hooks/use-dismiss-entry';
 import { useLibrary } from '@/hooks/use-library';
 
-export function InboxEntryActions({ entry }: { entry: InboxEntry }) {
+interface InboxEntryActionsProps {
+  entry: InboxEntry;
+  onDismiss: () => void;
+}
+
+export function InboxEntryActions({ entry, onDismiss }: InboxEntryActionsProps) {
   const { t } = useTranslation(['sharing', 'common']);
   const navigation = useNavigation();
   const { acceptEntry, isAccepting } = useAcceptEntry(entry);
-  const dismissEntry = useDismissEntry();
   const { title, category } = entry.payload;
   const isLocked = isCategoryLocked(category, useIsPremium());
   // An accepted entry whose item was deleted, or whose save was undone, can be accepted again.
@@ -51,7 +54,7 @@ export function InboxEntryActions({ entry }: { entry: InboxEntry }) {
         aria-label={t('inbox.dismissLabel', { title })}
         className="flex-1"
         disabled={isAccepting}
-        onPress={() => dismissEntry(entry)}
+        onPress={onDismiss}
       />
       {entry.kind === 'recommendation' && (
         <Button

@@ -13,9 +13,10 @@ import { joinMetadata } from '@/lib/format';
 interface InboxEntryCardProps {
   entry: InboxEntry;
   isNew: boolean;
+  onDismiss: () => void;
 }
 
-export function InboxEntryCard({ entry, isNew }: InboxEntryCardProps) {
+export function InboxEntryCard({ entry, isNew, onDismiss }: InboxEntryCardProps) {
   const { t } = useTranslation();
   const { payload, message, verdict } = entry;
   const details = joinMetadata([payload.year, payload.creator, payload.address]);
@@ -41,7 +42,7 @@ export function InboxEntryCard({ entry, isNew }: InboxEntryCardProps) {
         </View>
       </View>
       {/* The key keeps a recycled card from showing another entry's pending request. */}
-      <InboxEntryActions key={entry.id} entry={entry} />
+      <InboxEntryActions key={entry.id} entry={entry} onDismiss={onDismiss} />
     </Card>
   );
 }
