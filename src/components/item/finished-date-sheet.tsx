@@ -1,5 +1,3 @@
-import { min } from 'date-fns/min';
-import { setHours } from 'date-fns/setHours';
 import { useTranslation } from 'react-i18next';
 
 import { DateCalendar } from '@/components/common/date-calendar';
@@ -7,6 +5,7 @@ import { SheetTitle } from '@/components/common/sheet-title';
 import { Button } from '@/components/ui/button';
 import { useCurrentSheet } from '@/contexts/sheet-context';
 import { updateRecord } from '@/domain/edits';
+import { getDoneAt } from '@/domain/finished-date';
 import type { Item } from '@/domain/records';
 import { useApplyEdits } from '@/hooks/use-library';
 
@@ -16,8 +15,7 @@ export function FinishedDateSheet({ item }: { item: Item }) {
   const applyEdits = useApplyEdits();
 
   function saveDate(day: Date | null): void {
-    // Noon keeps the calendar day when the device changes time zone.
-    const doneAt = day && min([setHours(day, 12), new Date()]).toISOString();
+    const doneAt = day && getDoneAt(item, day);
     applyEdits([updateRecord('item', item.id, { status: 'done', doneAt })]);
     closeSheet();
   }
