@@ -58,7 +58,7 @@ def load_demo_library(session: Session, user_id: UUID) -> None:
 
         ranks = {row.rank: draft.id for row, draft in zip(rows, drafts, strict=True) if row.rank}
         ranked_ids = [ranks[rank] for rank in sorted(ranks)]
-        library.create(RankedList, uuid4(), name="Recent favourites", item_ids=ranked_ids)
+        library.create(RankedList, uuid4(), name="Recent favorites", item_ids=ranked_ids)
         library.create(
             Goal,
             uuid4(),

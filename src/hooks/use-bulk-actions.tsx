@@ -1,3 +1,4 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { BulkRecommenderSheet } from '@/components/library/bulk-recommender-sheet';
@@ -10,9 +11,13 @@ import { isItemLocked } from '@/domain/entitlements';
 import { deleteItems } from '@/domain/items';
 import { resolvePersonSelection, type PersonSelection } from '@/domain/person-selection';
 import type { Item } from '@/domain/records';
+import { useConfirm } from '@/hooks/use-confirm';
 import { useGetLibrary } from '@/hooks/use-library';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 import { createId } from '@/lib/create-id';
+
+/** Undo lasts only as long as its toast, so a deletion of this many items also asks first. */
+const MIN_CONFIRMED_DELETION_COUNT = 5;
 
 /** The actions of multi-select. Locked items can be deleted, and the other actions skip them. */
 export function useBulkActions(items: readonly Item[], onApplied: () => void) {
@@ -20,6 +25,7 @@ export function useBulkActions(items: readonly Item[], onApplied: () => void) {
   const getLibrary = useGetLibrary();
   const applyUndoableEdits = useUndoableEdits();
   const { showSheet } = useSheets();
+  const confirm = useConfirm();
   const isPremium = useIsPremium();
 
   const editableItems = items.filter((item) => !isItemLocked(item, isPremium));
@@ -38,6 +44,23 @@ export function useBulkActions(items: readonly Item[], onApplied: () => void) {
     commitEdits(
       [...edits, ...addRecommenderToItems(getLibrary(), editableItems, personId, createId)],
       t('selection.credited', { count, name }),
+    );
+  }
+
+  async function deleteSelected(): Promise<void> {
+    const itemIds = items.map((item) => item.id);
+    if (itemIds.length >= MIN_CONFIRMED_DELETION_COUNT) {
+      const isConfirmed = await confirm({
+        title: t('selection.deleteTitle', { count: itemIds.length }),
+        message: t('selection.deleteMessage'),
+        confirmLabel: t('selection.deleteConfirm', { count: itemIds.length }),
+        destructiveIcon: Trash2,
+      });
+      if (!isConfirmed) return;
+    }
+    commitEdits(
+      deleteItems(getLibrary(), itemIds),
+      t('selection.deleted', { count: itemIds.length }),
     );
   }
 
@@ -63,13 +86,6 @@ export function useBulkActions(items: readonly Item[], onApplied: () => void) {
       ),
     chooseRecommender: () =>
       showSheet(<BulkRecommenderSheet itemCount={count} onSubmit={creditPerson} />),
-    deleteSelected: () =>
-      commitEdits(
-        deleteItems(
-          getLibrary(),
-          items.map((item) => item.id),
-        ),
-        t('selection.deleted', { count: items.length }),
-      ),
+    deleteSelected: () => void deleteSelected(),
   };
 }

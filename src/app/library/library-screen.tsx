@@ -120,7 +120,9 @@ export function LibraryScreen({ route }: ScreenProps<'Library'>) {
         ListEmptyComponent={renderEmptyState()}
       />
       {selectedIds && <SelectionBar itemIds={selectedIds} onApplied={selection.endSelection} />}
-      {!selectedIds && hasItems && <Fab label={t('add')} onPress={() => openQuickAdd()} />}
+      {!selectedIds && itemIds.length > 0 && (
+        <Fab label={t('add')} onPress={() => openQuickAdd()} />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function StatsScreen() {
         {stats.finishedCount === 0 ? (
           <EmptyState
             icon={ChartColumn}
-            title={t('stats.emptyTitle')}
+            title={t(`stats.emptyTitles.${range}`)}
             message={t('stats.emptyMessage')}
           />
         ) : (

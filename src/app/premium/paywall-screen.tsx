@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/common/back-button';
@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { usePaywall } from '@/contexts/paywall-context';
 import { useIsPremium, useUser } from '@/contexts/session-context';
+import { cn } from '@/lib/cn';
 import { formatDate } from '@/lib/format';
 
 const COVERS = [
@@ -20,12 +21,16 @@ const COVERS = [
   { category: 'book', paletteIndex: 4 },
 ] as const;
 
+/** On a shorter phone the covers would push the comparison out of view. */
+const MIN_COVERS_WINDOW_HEIGHT = 700;
+
 export function PaywallScreen() {
   const { t } = useTranslation('premium');
   const insets = useSafeAreaInsets();
   const { premiumUntil } = useUser();
   const isPremium = useIsPremium();
   const { completePaywall } = usePaywall();
+  const hasCovers = useWindowDimensions().height >= MIN_COVERS_WINDOW_HEIGHT;
 
   return (
     <Screen>
@@ -34,8 +39,8 @@ export function PaywallScreen() {
           <BackButton kind="close" />
         </View>
         <ScreenScrollView>
-          <View className="items-center gap-0.5 pt-6">
-            <CoverFan covers={COVERS} coverWidth={72} />
+          <View className={cn('items-center gap-0.5', hasCovers ? 'pt-6' : 'pt-1')}>
+            {hasCovers && <CoverFan covers={COVERS} coverWidth={72} />}
             <Text role="heading" variant="title" className="pt-2 text-center">
               {t('paywall.title')}
             </Text>
@@ -51,7 +56,10 @@ export function PaywallScreen() {
           </Text>
         </ScreenScrollView>
       </View>
-      <View className="px-4 pt-2" style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
+      <View
+        className="border-t border-border px-4 pt-3"
+        style={{ paddingBottom: Math.max(insets.bottom, 8) }}
+      >
         {isPremium ? (
           <Button size="large" label={t('paywall.continue')} onPress={completePaywall} />
         ) : (

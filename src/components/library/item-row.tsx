@@ -37,7 +37,11 @@ export function ItemRow(props: ItemCardProps) {
             {firstName && (
               <>
                 <Avatar name={firstName} size={20} />
-                <Text variant="metadataStrong" numberOfLines={1} className="max-w-[60%]">
+                <Text
+                  variant="metadataStrong"
+                  numberOfLines={1}
+                  className={reason ? 'max-w-[60%]' : 'shrink'}
+                >
                   {recommenderLabel}
                 </Text>
               </>

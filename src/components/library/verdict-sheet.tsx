@@ -1,5 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,11 @@ export function VerdictSheet({ itemId }: { itemId: string }) {
   const item = useItem(itemId);
   const people = useLibraryShallow((library) => (item ? getRecommendingPeople(library, item) : []));
   const [toldPeople, setToldPeople] = useState<Person[]>([]);
+
+  // Another device can delete the item while the sheet is open.
+  useEffect(() => {
+    if (!item) closeSheet();
+  }, [item, closeSheet]);
   if (!item) return null;
 
   const untoldPeople = people.filter((person) => !toldPeople.includes(person));

@@ -40,17 +40,12 @@ export function PurchasePanel() {
   const outcome = purchase.data;
   return (
     <View className="gap-1">
-      <View className="min-h-7">
-        {outcome && outcome !== 'purchased' ? (
-          <View className="pb-2">
-            <ErrorText>{t(`paywall.outcomes.${outcome}`)}</ErrorText>
-          </View>
-        ) : (
-          <Text variant="smallStrong" className="text-center">
-            {offer && t(`paywall.price.${offer.period}`, { price: offer.price })}
-          </Text>
-        )}
-      </View>
+      {outcome && outcome !== 'purchased' && (
+        <ErrorText>{t(`paywall.outcomes.${outcome}`)}</ErrorText>
+      )}
+      <Text variant="smallStrong" className="min-h-7 text-center">
+        {offer && t(`paywall.price.${offer.period}`, { price: offer.price })}
+      </Text>
       <Button
         size="large"
         label={t('paywall.buy')}

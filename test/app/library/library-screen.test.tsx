@@ -1,3 +1,4 @@
+import { deleteRecord } from '@/domain/edits';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import * as itemRowModule from '@/components/library/item-row';
@@ -57,4 +58,21 @@ it('requests a store review once in ten check-offs', async () => {
   const requestReview = jest.spyOn(services.storeReview, 'requestReview');
   for (let pressCount = 0; pressCount < 20; pressCount++) await pressCheckbox('Heat');
   expect(requestReview).toHaveBeenCalledTimes(1);
+});
+
+it('closes the verdict sheet when the item is deleted on another phone', async () => {
+  const { account } = await renderLibrary([{ title: 'Heat', recommenderId: SAM_ID }]);
+  await pressCheckbox('Heat');
+  await waitFor(() => expect(account.getRecords('item')[0]?.status).toBe('done'));
+  account.applyEdits(account.getRecords('item').map(({ id }) => deleteRecord('item', id)));
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+});
+
+it('asks before deleting many items', async () => {
+  await renderLibrary(['Heat', 'Alien', 'Fargo', 'Jaws', 'Ran'].map((title) => ({ title })));
+  await pressButton('Select items');
+  await pressButton('Select all');
+  await pressButton('Delete');
+  await pressButton('Delete 5 items');
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
 });

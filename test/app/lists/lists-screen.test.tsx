@@ -1,3 +1,4 @@
+import { dismissSheet } from '@test/support/render-quick-add';
 import { randomUUID } from 'node:crypto';
 
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -59,4 +60,38 @@ describe('after Premium ends', () => {
     await pressButton('Delete list');
     await waitFor(() => expect(account.getRecords('rankedList')).toEqual([]));
   });
+});
+
+describe('dismissing a sheet', () => {
+  it('brings back a typed name on "Keep editing"', async () => {
+    await openLists(true);
+    await pressButton('New ranked list');
+    await userEvent.type(screen.getByLabelText('List name'), 'Best');
+    await dismissSheet();
+    await pressButton('Keep editing');
+    expect(await screen.findByLabelText('List name')).toHaveDisplayValue('Best');
+  });
+
+  it('brings back a changed goal on "Keep editing"', async () => {
+    await openLists(true);
+    await pressButton('New goal');
+    await userEvent.type(screen.getByLabelText('How many'), '0');
+    await dismissSheet();
+    await pressButton('Keep editing');
+    expect(await screen.findByLabelText('How many')).toHaveDisplayValue('50');
+  });
+
+  it('asks nothing when the input is unchanged', async () => {
+    await openLists(true);
+    await pressButton('New goal');
+    await dismissSheet();
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  });
+});
+
+it('names the empty range in Stats', async () => {
+  await openLists(true);
+  await pressButton('Stats');
+  await pressTab('This year');
+  expect(await screen.findByText('Nothing finished this year')).toBeOnTheScreen();
 });

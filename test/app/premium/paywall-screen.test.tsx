@@ -27,6 +27,15 @@ it.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+it('still shows the price after a cancelled purchase', async () => {
+  const { services } = await openPaywall();
+  services.billing.outcome = 'cancelled';
+  await screen.findByText(/a year/);
+  await pressButton('Get Premium');
+  await screen.findByText(/Purchase cancelled/);
+  expect(screen.getByText(/a year/)).toBeOnTheScreen();
+});
+
 it('says that purchases are unavailable without a store', async () => {
   const environment = createEnvironment();
   environment.services.billing.outcome = 'unavailable';
