@@ -1,13 +1,12 @@
 """Periodic clean-up of accounts and their credentials."""
 
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
 from sayso.accounts.models import DeletedAccount
 from sayso.adapters.apple import AppleUnavailableError
-from sayso.adapters.files import USERS_DIRECTORY_KEY, get_user_key
+from sayso.adapters.files import get_user_key, list_user_ids
 from sayso.auth.models import DeviceSession, SignInCode
 from sayso.auth.sessions import hash_user_id
 from sayso.core.clock import get_current_time
@@ -41,11 +40,7 @@ def delete_files_of_deleted_accounts(runtime: Runtime) -> None:
     if not digests:
         return
     files = runtime.adapters.files
-    for name in files.list_names(USERS_DIRECTORY_KEY):
-        try:
-            user_id = UUID(name)
-        except ValueError:
-            continue
+    for user_id in list_user_ids(files):
         if hash_user_id(user_id) in digests:
             files.delete_directory(get_user_key(user_id))
 
@@ -58,12 +53,20 @@ def revoke_apple_tokens(runtime: Runtime) -> None:
     token_column = DeletedAccount.apple_refresh_token
     with runtime.transaction() as session:
         tokens = session.scalars(select(token_column).where(token_column.is_not(None))).all()
+    has_failure = False
     for token in filter(None, tokens):
-        apple_client.revoke_token(token)
+        try:
+            apple_client.revoke_token(token)
+        except AppleUnavailableError:
+            # A token that Apple keeps refusing must not block the others.
+            has_failure = True
+            continue
         with runtime.transaction() as session:
             session.execute(
                 update(DeletedAccount).where(token_column == token).values(apple_refresh_token=None)
             )
+    if has_failure:
+        raise AppleUnavailableError
 
 
 JOBS = [

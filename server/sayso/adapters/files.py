@@ -3,6 +3,7 @@
 import errno
 import shutil
 from collections.abc import Iterator
+from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID, uuid4
@@ -35,6 +36,15 @@ class FileStorage(Protocol):
 
     def delete_directory(self, directory_key: str) -> None:
         """Delete the directory and its contents if it exists."""
+
+
+def list_user_ids(files: FileStorage) -> list[UUID]:
+    """Return the users who have a directory. Other names, such as `.DS_Store`, are ignored."""
+    user_ids = []
+    for name in files.list_names(USERS_DIRECTORY_KEY):
+        with suppress(ValueError):
+            user_ids.append(UUID(name))
+    return user_ids
 
 
 class LocalFileStorage:

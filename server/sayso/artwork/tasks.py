@@ -3,21 +3,21 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from sayso.adapters.files import USERS_DIRECTORY_KEY
+from sayso.adapters.files import list_user_ids
 from sayso.artwork.keys import get_photo_directory_key, get_photo_key
 from sayso.core.clock import get_current_time
 from sayso.core.jobs import Job
 from sayso.core.runtime import Runtime
 from sayso.library.models import Item
 
-# Covers an upload that arrives before its item, and the restore of a deleted item.
+# Covers an upload that arrives before its item.
 RETENTION_PERIOD = timedelta(days=30)
 
 
 def delete_unreferenced_photos(runtime: Runtime) -> None:
-    """Delete photos older than `RETENTION_PERIOD` that no live or recently deleted item uses."""
-    for directory_name in runtime.adapters.files.list_names(USERS_DIRECTORY_KEY):
-        _delete_unreferenced_user_photos(runtime, UUID(directory_name))
+    """Delete photos older than `RETENTION_PERIOD` that no item or unerased tombstone uses."""
+    for user_id in list_user_ids(runtime.adapters.files):
+        _delete_unreferenced_user_photos(runtime, user_id)
 
 
 def _delete_unreferenced_user_photos(runtime: Runtime, user_id: UUID) -> None:
@@ -28,11 +28,7 @@ def _delete_unreferenced_user_photos(runtime: Runtime, user_id: UUID) -> None:
     old_keys = {key for key in keys if files.get_path(key).stat().st_mtime < cutoff.timestamp()}
     if not old_keys:
         return
-    query = select(Item.photo_id).where(
-        Item.owner_id == user_id,
-        Item.photo_id.is_not(None),
-        ~Item.is_deleted | (Item.updated_at > cutoff),
-    )
+    query = select(Item.photo_id).where(Item.owner_id == user_id, Item.photo_id.is_not(None))
     with runtime.transaction() as session:
         photo_ids = session.scalars(query).all()
     for key in old_keys - {get_photo_key(user_id, id_) for id_ in photo_ids if id_}:

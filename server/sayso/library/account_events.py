@@ -1,5 +1,6 @@
 """What the library does when an account is created or deleted."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -35,11 +36,16 @@ def create_default_folders(session: Session, user_id: UUID) -> None:
             )
 
 
+def list_linking_user_ids(session: Session, linked_user_id: UUID) -> Sequence[UUID]:
+    """Return the users who have a person linked to `linked_user_id`, connected or not."""
+    is_linked = Person.connection_user_id == linked_user_id
+    return session.scalars(select(Person.owner_id).where(is_linked).distinct()).all()
+
+
 def unlink_people(session: Session, deleted_user_id: UUID) -> None:
     """Clear every library's links to `deleted_user_id`, locking their owners in id order."""
     is_linked = Person.connection_user_id == deleted_user_id
-    owner_ids = session.scalars(select(Person.owner_id).where(is_linked).distinct()).all()
-    for owner_id in lock_users(session, [deleted_user_id, *owner_ids]):
+    for owner_id in lock_users(session, list_linking_user_ids(session, deleted_user_id)):
         with open_library(session, owner_id) as library:
             for person in library.find(Person, is_linked, include_deleted=True):
                 library.update(person, connection_user_id=None)

@@ -1,4 +1,4 @@
-"""Fills the empty fields of items from the catalog."""
+"""Gives items their details from the catalog, without overwriting what the user typed."""
 
 from collections.abc import Container, Sequence
 
@@ -20,6 +20,8 @@ _DETAIL_GROUPS = (
     ("address",),
     ("lat", "lng"),
 )
+# Users cannot edit these, so they always follow the catalog.
+_CATALOG_OWNED_FIELDS = ("artwork_url", "rating", "trailer_url")
 _MATCH_INPUT_FIELDS = ("category", "title", "year", "creator", "address")
 
 
@@ -71,11 +73,12 @@ def _find_entries(
 
 
 def _list_protected_fields(item: Item) -> set[str]:
-    """Return the fields that have a value, or that the user cleared since saving or matching."""
+    """Return the editable details that have a value or were cleared since saving or matching."""
     times = item.field_times
     match_time = max(times.get("category", 0), times.get("external_id", 0))
     return {
         field
         for field, *_ in _DETAIL_GROUPS
-        if getattr(item, field) not in (None, "") or times.get(field, 0) > match_time
+        if field not in _CATALOG_OWNED_FIELDS
+        and (getattr(item, field) not in (None, "") or times.get(field, 0) > match_time)
     }

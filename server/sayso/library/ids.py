@@ -14,3 +14,7 @@ def derive_season_id(item_id: UUID, number: int) -> UUID:
 
 def derive_default_folder_id(user_id: UUID, category: Category) -> UUID:
     return UUID(int=user_id.int ^ _FOLDER_NUMBERS[category])
+
+
+def is_default_folder_id(user_id: UUID, folder_id: UUID) -> bool:
+    return (user_id.int ^ folder_id.int) in _FOLDER_NUMBERS.values()

@@ -29,6 +29,8 @@ _FORWARDED_FIELDS = (
     "status",
     "done_at",
     "done",
+    "name",
+    "connection_user_id",
 )
 
 

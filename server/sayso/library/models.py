@@ -7,14 +7,17 @@ refers to, and a deleted record remains as a tombstone.
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Text, Uuid
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from sayso.catalog.normalization import normalize_text
+from sayso.core.clock import get_current_time
 from sayso.core.database import Base
 from sayso.library.types import Category, ExternalSource, ItemStatus, Verdict
 
+# The columns that begin an index in every table that has them.
+LOOKUP_COLUMN_NAMES = ("id", "item_id", "external_id", "normalized_title")
 # Normalization can expand a title past the size limit of a btree entry.
 _MAX_NORMALIZED_TITLE_LENGTH = 400
 
@@ -22,6 +25,16 @@ _MAX_NORMALIZED_TITLE_LENGTH = 400
 def normalize_title(title: str) -> str:
     """Return the value that duplicate titles share. A title of symbols only is its own key."""
     return (normalize_text(title) or title)[:_MAX_NORMALIZED_TITLE_LENGTH]
+
+
+def _build_record_indexes(table_name: str) -> tuple[Index, Index]:
+    # Every version is positive. The predicate reserves the index for pulls: PostgreSQL would
+    # otherwise choose it for an update by primary key, and read all of the owner's rows.
+    is_versioned = text("version > 0")
+    return (
+        Index(f"ix_{table_name}_id", "id"),
+        Index(f"ix_{table_name}_version", "owner_id", "version", postgresql_where=is_versioned),
+    )
 
 
 class SyncedRecord(Base):
@@ -35,6 +48,9 @@ class SyncedRecord(Base):
     version: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
     is_deleted: Mapped[bool] = mapped_column(default=False)
+    # The server's time of the deletion, from which `sayso.library.erasure` counts.
+    deleted_at: Mapped[datetime | None]
+    is_erased: Mapped[bool] = mapped_column(default=False)
     # Set on the tombstone of a duplicate; later edits are forwarded to this id.
     merged_into_id: Mapped[UUID | None]
     # Field name -> time of its last write by a device, in epoch microseconds.
@@ -44,13 +60,19 @@ class SyncedRecord(Base):
     # Field name -> id of the deleted parent that overwrote it, so a restore can revert it.
     cascade_sources: Mapped[dict[str, str]] = mapped_column(JSONB, default={})
 
+    @validates("is_deleted")
+    def _update_deletion_state(self, _field: str, is_deleted: bool) -> bool:
+        self.deleted_at = get_current_time() if is_deleted else None
+        self.is_erased = False
+        return is_deleted
+
 
 class Item(SyncedRecord):
     __tablename__ = "items"
     __table_args__ = (
-        Index("ix_items_version", "owner_id", "version"),
-        Index("ix_items_external_id", "external_id", "owner_id"),
-        Index("ix_items_normalized_title", "normalized_title", "owner_id"),
+        *_build_record_indexes("items"),
+        Index("ix_items_external_id", "external_id", text("(owner_id::text)")),
+        Index("ix_items_normalized_title", "normalized_title", text("(owner_id::text)")),
     )
 
     category: Mapped[Category] = mapped_column(Text)
@@ -90,7 +112,7 @@ class Item(SyncedRecord):
 class Season(SyncedRecord):
     __tablename__ = "seasons"
     __table_args__ = (
-        Index("ix_seasons_version", "owner_id", "version"),
+        *_build_record_indexes("seasons"),
         Index("ix_seasons_item_id", "item_id"),
     )
 
@@ -102,7 +124,7 @@ class Season(SyncedRecord):
 class RecommenderNote(SyncedRecord):
     __tablename__ = "recommender_notes"
     __table_args__ = (
-        Index("ix_recommender_notes_version", "owner_id", "version"),
+        *_build_record_indexes("recommender_notes"),
         Index("ix_recommender_notes_item_id", "item_id"),
     )
 
@@ -115,7 +137,7 @@ class RecommenderNote(SyncedRecord):
 class Person(SyncedRecord):
     __tablename__ = "people"
     __table_args__ = (
-        Index("ix_people_version", "owner_id", "version"),
+        *_build_record_indexes("people"),
         Index("ix_people_connection_user_id", "connection_user_id"),
     )
 
@@ -126,7 +148,7 @@ class Person(SyncedRecord):
 
 class Folder(SyncedRecord):
     __tablename__ = "folders"
-    __table_args__ = (Index("ix_folders_version", "owner_id", "version"),)
+    __table_args__ = _build_record_indexes("folders")
 
     name: Mapped[str]
     is_default: Mapped[bool] = mapped_column(default=False)
@@ -136,7 +158,7 @@ class Folder(SyncedRecord):
 
 class Goal(SyncedRecord):
     __tablename__ = "goals"
-    __table_args__ = (Index("ix_goals_version", "owner_id", "version"),)
+    __table_args__ = _build_record_indexes("goals")
 
     category: Mapped[Category | None] = mapped_column(Text)
     target: Mapped[int]
@@ -146,7 +168,7 @@ class Goal(SyncedRecord):
 
 class RankedList(SyncedRecord):
     __tablename__ = "ranked_lists"
-    __table_args__ = (Index("ix_ranked_lists_version", "owner_id", "version"),)
+    __table_args__ = _build_record_indexes("ranked_lists")
 
     name: Mapped[str]
     item_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=[])

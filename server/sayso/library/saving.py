@@ -16,9 +16,24 @@ from sayso.library.types import Category, ExternalSource, ItemStatus, Verdict
 from sayso.library.writer import LibraryWriter
 
 _COPIED_FIELDS = (
-    *("category", "title", "year", "creator", "address", "lat", "lng", "artwork_url"),
-    *("external_source", "recommender_id", "reason", "note", "link"),
-    *("status", "done_at", "verdict", "created_at", "folder_id"),
+    "category",
+    "title",
+    "year",
+    "creator",
+    "address",
+    "lat",
+    "lng",
+    "artwork_url",
+    "external_source",
+    "recommender_id",
+    "reason",
+    "note",
+    "link",
+    "status",
+    "done_at",
+    "verdict",
+    "created_at",
+    "folder_id",
 )
 
 

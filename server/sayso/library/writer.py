@@ -1,23 +1,25 @@
 """The single write path to a user's library."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Mapping
-from contextlib import contextmanager
+from collections.abc import Callable, Iterable, Iterator, Mapping
+from contextlib import contextmanager, suppress
 from functools import cache
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnDefault, ColumnElement, any_, literal, select
+from sqlalchemy import ColumnDefault, ColumnElement, Executable, Text, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from sayso.accounts.locks import lock_user
 from sayso.accounts.models import User
 from sayso.core.clock import get_current_time
+from sayso.core.errors import AccountDeletedError
 from sayso.core.hints import publish_hint
+from sayso.core.runtime import Runtime
 from sayso.library import field_times
 from sayso.library.bulk_insert import insert_records
-from sayso.library.models import SyncedRecord
+from sayso.library.models import LOOKUP_COLUMN_NAMES, SyncedRecord
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
@@ -49,6 +51,7 @@ class LibraryWriter:
         self.is_premium = user.is_premium
         self.version = user.library_version
         self.now = get_current_time()
+        self.now_microseconds = field_times.convert_to_microseconds(self.now)
         # None marks an id that is known to have no row.
         self._records: dict[type, dict[UUID, SyncedRecord | None]] = defaultdict(dict)
         self._changed_fields: dict[type, dict[SyncedRecord, set[str]]] = defaultdict(dict)
@@ -61,7 +64,7 @@ class LibraryWriter:
         if uncached_ids := set(requested_ids).difference(records):
             records.update(dict.fromkeys(uncached_ids))
             with self.session.no_autoflush:
-                self._query(model, match_any(model.id, uncached_ids))
+                self._query(model, self._match_values(model, model.id, uncached_ids))
         return {id_: record for id_ in requested_ids if (record := records[id_])}
 
     def get(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
@@ -72,16 +75,21 @@ class LibraryWriter:
     ) -> list[RecordT]:
         """Return the records that satisfy `conditions`, this writer's own writes included."""
         self.flush()
+        is_owned = model.owner_id == self.owner_id
         if include_deleted:
-            return self._query(model, *conditions)
-        return self._query(model, ~model.is_deleted, *conditions)
+            return self._query(model, is_owned, *conditions)
+        return self._query(model, is_owned, ~model.is_deleted, *conditions)
 
     def find_by(
         self, model: type[RecordT], column: InstrumentedAttribute[Any], values: Iterable[object]
     ) -> list[RecordT]:
         """Return the live records whose `column` holds one of `values`."""
         distinct_values = set(values)
-        return self.find(model, match_any(column, distinct_values)) if distinct_values else []
+        if not distinct_values:
+            return []
+        self.flush()
+        condition = self._match_values(model, column, distinct_values)
+        return self._query(model, condition, ~model.is_deleted)
 
     def list_changed(self, model: type[RecordT], *fields: str) -> list[RecordT]:
         """Return the records that this writer created, or in which it changed one of `fields`."""
@@ -92,11 +100,11 @@ class LibraryWriter:
         ]
 
     def create(self, model: type[RecordT], record_id: UUID, /, **values: object) -> RecordT:
-        self.version += 1
+        version = self._advance_version()
         initial_values = {**_get_column_defaults(model), "updated_at": self.now, **values}
         if hasattr(model, "created_at"):
             initial_values.setdefault("created_at", initial_values["updated_at"])
-        record = model(owner_id=self.owner_id, id=record_id, version=self.version, **initial_values)
+        record = model(owner_id=self.owner_id, id=record_id, version=version, **initial_values)
         self._unsaved_records[model].append(record)
         self._records[model][record_id] = record
         self._changed_fields[model][record] = {"id"}
@@ -139,14 +147,33 @@ class LibraryWriter:
                 previous_values[field] = previous_value
                 setattr(record, field, value)
         if previous_values:
-            self.version += 1
-            record.version = self.version
+            record.version = self._advance_version()
             self._changed_fields[type(record)].setdefault(record, set()).update(previous_values)
         return previous_values
 
+    def _advance_version(self) -> int:
+        """Return the next version, which is at least the current time in microseconds.
+
+        A database restored from a backup therefore never repeats a version that a device pulled.
+        """
+        self.version = max(self.version + 1, self.now_microseconds)
+        return self.version
+
+    def _match_values(
+        self, model: type[SyncedRecord], column: InstrumentedAttribute[Any], values: Iterable[object]
+    ) -> ColumnElement[bool]:
+        """Match the owner's records whose `column` holds one of `values`.
+
+        PostgreSQL expects an owner to have few rows and would read them all. Comparing the owner
+        as text rules out the indexes that begin with `owner_id`, which leaves that of `column`.
+        """
+        if column.key in LOOKUP_COLUMN_NAMES:
+            return match_any(column, values) & (model.owner_id.cast(Text) == str(self.owner_id))
+        return match_any(column, values) & (model.owner_id == self.owner_id)
+
     def _query(self, model: type[RecordT], *conditions: ColumnElement[bool]) -> list[RecordT]:
-        query = select(model).where(model.owner_id == self.owner_id, *conditions)
-        records = list(self.session.scalars(query))
+        """Load and cache records. `conditions` must restrict them to the owner."""
+        records = list(self.session.scalars(select(model).where(*conditions)))
         self._records[model].update((record.id, record) for record in records)
         return records
 
@@ -161,3 +188,21 @@ def open_library(session: Session, user_id: UUID) -> Iterator[LibraryWriter]:
         user.library_version = library.version
         publish_hint(session, user_id, "library")
     library.flush()
+
+
+def update_libraries(
+    runtime: Runtime, owner_query: Executable, update_library: Callable[[LibraryWriter], None]
+) -> None:
+    """Call `update_library` for each user id that `owner_query` returns.
+
+    Each library has its own transaction, so no user waits for another's update.
+    """
+    with runtime.transaction() as session:
+        owner_ids = session.scalars(owner_query).all()
+    for owner_id in owner_ids:
+        with (
+            suppress(AccountDeletedError),
+            runtime.transaction() as session,
+            open_library(session, owner_id) as library,
+        ):
+            update_library(library)

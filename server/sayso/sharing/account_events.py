@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, update
 from sqlalchemy.orm import Session
 
-from sayso.accounts.locks import lock_users
 from sayso.core.hints import publish_hint
 from sayso.sharing.connections import get_connected_user_ids
 from sayso.sharing.models import InboxEntry
@@ -22,11 +21,8 @@ def share_display_name(session: Session, user_id: UUID, display_name: str) -> No
 
 def anonymize_sender(session: Session, deleted_user_id: UUID) -> None:
     """Remove the user's name from the entries that they sent, which otherwise remain."""
-    connected_user_ids = get_connected_user_ids(session, deleted_user_id)
-    # The locks wait for sends to this user that are in progress.
-    lock_users(session, [deleted_user_id, *connected_user_ids])
     _set_sender_name(session, deleted_user_id, None)
-    for connected_user_id in connected_user_ids:
+    for connected_user_id in get_connected_user_ids(session, deleted_user_id):
         publish_hint(session, connected_user_id, "connections")
 
 

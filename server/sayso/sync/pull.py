@@ -44,11 +44,8 @@ def read_page(session: Session, owner_id: UUID, since: int, library_version: int
     """
     page: dict[str, Any] = {entity.collection: [] for entity in ENTITIES.values()}
     page |= {"deletions": [], "cursor": str(library_version), "hasMore": False}
-    if since != library_version:
-        # A cursor above `library_version` predates a restore of the database from a backup.
-        _fill_page(
-            session, page, owner_id, since if since < library_version else 0, library_version
-        )
+    if since < library_version:
+        _fill_page(session, page, owner_id, since, library_version)
     page["serverTime"] = (
         get_current_time().isoformat(timespec="milliseconds").replace("+00:00", "Z")
     )

@@ -10,6 +10,7 @@ from sayso.library.cascades import apply_cascades, revert_cascades
 from sayso.library.enrichment import enrich_changed_items
 from sayso.library.merging import forward_edit, merge_duplicates, resolve_survivor
 from sayso.library.models import Item, SyncedRecord
+from sayso.library.people import merge_namesakes
 from sayso.library.seasons import align_unedited_seasons
 from sayso.library.writer import LibraryWriter
 from sayso.sync.entities import ENTITIES
@@ -37,6 +38,7 @@ def apply_changes(
             errors[index] = error
 
     revert_cascades(library, restored_records)
+    merge_namesakes(library)
     enrich_changed_items(library)
     merge_duplicates(library)
     align_unedited_seasons(library)
@@ -47,12 +49,13 @@ def apply_changes(
 def _apply_change(library: LibraryWriter, change: Change) -> SyncedRecord | None:
     """Write one change. Returns the record if the change restored it."""
     record = library.get(ENTITIES[change.entity].model, change.id)
+    if record and record.is_erased:
+        return None
     sent_time = field_times.convert_to_microseconds(change.updated_at)
-    now = field_times.convert_to_microseconds(library.now)
     sent_values: dict[str, Any] = dict(change.fields)
     if change.deleted is not None:
         sent_values["is_deleted"] = change.deleted
-    time = field_times.clamp_time(record, sent_time, sent_values, now)
+    time = field_times.clamp_time(record, sent_time, sent_values, library.now_microseconds)
     values = _build_values(sent_values, record, time)
 
     was_deleted = record is not None and record.is_deleted

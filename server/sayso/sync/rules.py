@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sayso.library.ids import derive_default_folder_id, derive_season_id
+from sayso.library.ids import derive_default_folder_id, derive_season_id, is_default_folder_id
 from sayso.library.models import (
     Folder,
     Goal,
@@ -40,7 +40,7 @@ def check_change(
         return
     if _is_premium_record(library, model, record, values):
         _check_read_only_record(record, values)
-    if record and "folder_id" in values:
+    if "folder_id" in values:
         _check_destination_folder(library, values["folder_id"])
 
 
@@ -83,12 +83,14 @@ def _check_read_only_record(record: SyncedRecord | None, values: Mapping[str, An
 
 
 def _check_destination_folder(library: LibraryWriter, folder_id: UUID) -> None:
-    """Refuse a move into a custom folder, unless it belongs to undoing that folder's deletion."""
+    """Refuse a custom folder, unless the change belongs to undoing that folder's deletion."""
+    if is_default_folder_id(library.owner_id, folder_id):
+        return
     folder = library.get(Folder, folder_id)
-    if folder is None or folder.is_default or folder.is_deleted:
+    if folder is None or folder.is_deleted:
         return
     if folder not in library.list_changed(Folder, "is_deleted"):
-        message = "moving an item into a custom folder requires premium"
+        message = "putting an item in a custom folder requires premium"
         raise RejectedChangeError("premium_required", message)
 
 

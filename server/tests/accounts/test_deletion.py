@@ -1,16 +1,20 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from sqlalchemy import text
 
 from dev.adapters import ConsoleMailer, ConsolePushSender
+from dev.processes import wait_until
+from sayso.accounts.locks import lock_user
+from sayso.accounts.models import User
 from sayso.accounts.tasks import delete_files_of_deleted_accounts
 from sayso.adapters.files import get_user_key
 from sayso.core.database import Base
 from tests.support.populated_account import populate_account, upload_import, upload_photo
 from tests.support.responses import call_concurrently, get_error
 from tests.support.sharing import list_connections, list_inbox, send_item, set_entry_state
-from tests.support.sync_client import SyncClient
+from tests.support.sync_client import SyncClient, build_change
 
 
 @pytest.fixture
@@ -132,3 +136,24 @@ def test_deletion_during_sends_causes_no_server_error(leaver, friend):
 
     assert {response.status_code for response in responses} <= {200, 204, 401}
     assert {entry["senderName"] for entry in list_inbox(friend)} == {None}
+
+
+def count_lock_waits(runtime):
+    query = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    with runtime.transaction() as session:
+        return session.scalar(query)
+
+
+def test_deletion_locks_a_former_connection_in_id_order(create_account, runtime):
+    first, second = sorted([create_account(), create_account()], key=lambda account: account.id)
+    SyncClient(first).apply(build_change("person", name="Sam", connectionUserId=str(second.id)))
+
+    with ThreadPoolExecutor() as executor, runtime.transaction() as session:
+        lock_user(session, first.id)
+        executor.submit(second.client.delete, "/account")
+        wait_until(lambda: count_lock_waits(runtime))
+
+        assert session.get(User, second.id, with_for_update={"skip_locked": True}) is not None

@@ -23,8 +23,8 @@ def get_user(client, credential):
     return sign_in(client, credential).raise_for_status().json()["user"]
 
 
-def delete_apple_account(client, apple):
-    token = sign_in(client, apple.create_credential()).json()["token"]
+def delete_apple_account(client, apple, **claims):
+    token = sign_in(client, apple.create_credential(**claims)).json()["token"]
     client.delete("/account", headers={"Authorization": f"Bearer {token}"}).raise_for_status()
 
 
@@ -128,3 +128,14 @@ def test_failed_revocation_is_done_by_the_periodic_job(client, apple, run_jobs, 
     revoke_apple_tokens(runtime)
 
     assert apple.revoked_tokens == ["refresh-apple-user"]
+
+
+def test_refused_revocation_does_not_block_later_ones(client, apple, runtime):
+    delete_apple_account(client, apple, sub="first")
+    delete_apple_account(client, apple, sub="second")
+    apple.refused_tokens.add("refresh-first")
+
+    with pytest.raises(AppleUnavailableError):
+        revoke_apple_tokens(runtime)
+
+    assert apple.revoked_tokens == ["refresh-second"]

@@ -143,6 +143,21 @@ def test_refresh_adds_new_details(device, runtime):
     assert device.pull_item(item_id)["description"] == "New"
 
 
+@pytest.mark.parametrize(
+    ("field", "old_value", "new_value"),
+    [("rating", 7.5, 8.1), ("trailerUrl", "https://example.com/old", "https://example.com/new")],
+)
+def test_refresh_updates_a_detail_that_users_cannot_edit(
+    device, runtime, field, old_value, new_value
+):
+    load_rows(runtime, {**BOOK, field: old_value})
+    item_id = save_typed(device, BOOK)
+
+    reload_rows(runtime, {**BOOK, field: new_value})
+
+    assert device.pull_item(item_id)[field] == new_value
+
+
 def test_refresh_leaves_a_cleared_field_empty(device, runtime):
     load_rows(runtime, BOOK)
     item_id = save_typed(device, BOOK)

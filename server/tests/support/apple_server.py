@@ -32,6 +32,7 @@ class AppleServer:
     def __init__(self):
         self.subjects_by_code = {}
         self.revoked_tokens = []
+        self.refused_tokens = set()
         self.is_available = True
 
     def create_credential(self, *, key=APPLE_KEY, key_id=KEY_ID, **claim_overrides):
@@ -73,6 +74,8 @@ class AppleServer:
             verify_client_secret(client_secret)
             if not self.is_available:
                 return JSONResponse({}, 503)
+            if token in self.refused_tokens:
+                return JSONResponse({"error": "invalid_client"}, 400)
             self.revoked_tokens.append(token)
             return {}
 

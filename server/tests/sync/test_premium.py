@@ -159,6 +159,13 @@ def test_item_cannot_move_into_a_lapsed_folder(premium_device, lapsed_creation):
 
 
 @pytest.mark.parametrize("entity", ["folder"])
+def test_item_cannot_be_created_in_a_lapsed_folder(premium_device, lapsed_creation):
+    change = premium_device.build_item(folderId=lapsed_creation["id"])
+
+    assert premium_device.get_rejection_code(change) == "premium_required"
+
+
+@pytest.mark.parametrize("entity", ["folder"])
 def test_item_can_move_back_when_a_lapsed_folder_is_restored(premium_device, lapsed_creation):
     folder_id, item_id = lapsed_creation["id"], premium_device.save_item()
     premium_device.apply(build_change("folder", folder_id, deleted=True))

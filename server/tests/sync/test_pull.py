@@ -1,7 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import delete, update
 
+from sayso.accounts.models import User
+from sayso.library.models import Item
 from sayso.sync.pull import read_page
 from sayso.sync.schemas import MAX_CHANGE_COUNT, PullResponse
 from tests.support.sync_client import SyncClient, build_change, build_season
@@ -80,8 +83,31 @@ def test_write_after_authentication_sets_has_more(runtime, device):
     assert PullResponse.model_validate_json(page).has_more
 
 
-def test_cursor_ahead_of_the_server_restarts_from_the_beginning(device):
-    assert len(device.pull("999999")["folders"]) == 6
+@pytest.fixture
+def cursor_before_restore(device, runtime):
+    """A cursor that is ahead of the database, which lost an item in a restore from a backup."""
+    backup_version = int(device.pull()["cursor"])
+    device.save_item("Lost")
+    cursor = device.pull()["cursor"]
+    with runtime.transaction() as session:
+        session.execute(delete(Item))
+        session.execute(update(User).values(library_version=backup_version))
+    return cursor
+
+
+def test_restored_database_does_not_overwrite_a_devices_newer_records(
+    device, cursor_before_restore
+):
+    assert device.pull(cursor_before_restore)["folders"] == []
+
+
+def test_restored_database_delivers_every_later_write(device, cursor_before_restore):
+    device.save_item("First")
+    device.save_item("Second")
+
+    items = device.pull(cursor_before_restore)["items"]
+
+    assert {item["title"] for item in items} == {"First", "Second"}
 
 
 @pytest.mark.parametrize("cursor", ["-1", "abc", "9" * 19])

@@ -55,8 +55,9 @@ def upgrade() -> None:
         sa.Column("verdict_asked", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
-    op.create_index("ix_items_external_id", "items", ["external_id", "owner_id"])
-    op.create_index("ix_items_normalized_title", "items", ["normalized_title", "owner_id"])
+    owner_text = sa.text("(owner_id::text)")
+    op.create_index("ix_items_external_id", "items", ["external_id", owner_text])
+    op.create_index("ix_items_normalized_title", "items", ["normalized_title", owner_text])
     _create_record_table(
         "people",
         sa.Column("name", sa.Text(), nullable=False),
@@ -108,6 +109,8 @@ def _create_record_table(name: str, *columns: sa.Column[Any]) -> None:
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True)),
+        sa.Column("is_erased", sa.Boolean(), nullable=False),
         sa.Column("merged_into_id", sa.Uuid()),
         sa.Column("field_times", postgresql.JSONB(), nullable=False),
         sa.Column("clamped_times", postgresql.JSONB(), nullable=False),
@@ -118,4 +121,7 @@ def _create_record_table(name: str, *columns: sa.Column[Any]) -> None:
         ),
         sa.PrimaryKeyConstraint("owner_id", "id", name=op.f(f"pk_{name}")),
     )
-    op.create_index(f"ix_{name}_version", name, ["owner_id", "version"])
+    op.create_index(f"ix_{name}_id", name, ["id"])
+    op.create_index(
+        f"ix_{name}_version", name, ["owner_id", "version"], postgresql_where=sa.text("version > 0")
+    )
