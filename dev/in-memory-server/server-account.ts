@@ -27,7 +27,7 @@ const DEFAULT_FOLDER_NAMES = {
 /** The values of the fields that a create omits. */
 const DEFAULTS: { [E in Entity]: Partial<RecordByEntity[E]> } = {
   item: ITEM_DEFAULTS,
-  season: { done: false },
+  season: { done: false, addedAfterFinish: false },
   recommenderNote: { personId: null, reason: null },
   person: { connectionUserId: null },
   folder: { isDefault: false, category: null },

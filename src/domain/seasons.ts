@@ -13,7 +13,8 @@ export function createSeasons(
 ): RecordEdit[] {
   const edits: RecordEdit[] = [];
   for (let number = firstNumber; number <= Math.min(lastNumber, LIMITS.seasons); number++) {
-    edits.push(createRecord('season', getSeasonId(itemId, number), { itemId, number, done }));
+    const fields = { itemId, number, done, addedAfterFinish: false };
+    edits.push(createRecord('season', getSeasonId(itemId, number), fields));
   }
   return edits;
 }
@@ -36,7 +37,9 @@ export function setItemDone(
   isDone: boolean,
   now = new Date(),
 ): RecordEdit[] {
-  const seasonEdits = getSeasons(library, item.id).filter((season) => season.done !== isDone).map((season) => updateRecord('season', season.id, { done: isDone }));
+  const seasonEdits = getSeasons(library, item.id)
+    .filter((season) => season.done !== isDone)
+    .map((season) => updateRecord('season', season.id, { done: isDone }));
   return [...setStatus(item, isDone, now.toISOString()), ...seasonEdits];
 }
 
@@ -87,16 +90,24 @@ export function setSeasonCount(
   return [...additions, ...removals, ...setStatus(item, isShowDone, now.toISOString())];
 }
 
-/** Restores the season rule after edits from several devices have been combined. */
+/**
+ * Restores the season rule after edits from several devices have been combined. A season that was
+ * released after the show was finished does not reopen it.
+ */
 export function reconcileSeasons(library: Library): RecordEdit[] {
   const edits: RecordEdit[] = [];
   for (const [itemId, seasons] of library.seasonsByItemId) {
     const item = library.items.get(itemId);
     if (!item) continue;
-    const isEveryDone = seasons.every((season) => season.done);
-    if (isEveryDone === (item.status === 'done')) continue;
+    const isShowDone = item.status === 'done';
+    const isEveryDone = seasons.every(
+      (season) => season.done || (isShowDone && season.addedAfterFinish),
+    );
+    if (isEveryDone === isShowDone) continue;
 
-    const lastEditedAt = seasons.map(({ updatedAt }) => updatedAt).reduce((a, b) => (a > b ? a : b));
+    const lastEditedAt = seasons
+      .map(({ updatedAt }) => updatedAt)
+      .reduce((a, b) => (a > b ? a : b));
     edits.push(...setStatus(item, isEveryDone, lastEditedAt));
   }
   return edits;

@@ -30,7 +30,7 @@ export function useItemCard({ item, isSelected, onToggleSelected }: ItemCardProp
   const rating = item.rating === null ? null : formatRating(item.rating);
   const doneSeasonCount = seasons.filter((season) => season.done).length;
   const seasonProgress =
-    doneSeasonCount > 0 && item.status === 'todo'
+    doneSeasonCount > 0 && doneSeasonCount < seasons.length
       ? t('card.seasonProgress', { done: doneSeasonCount, count: seasons.length })
       : null;
 

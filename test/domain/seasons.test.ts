@@ -16,6 +16,8 @@ async function setUpShow(seasonCount: number, status: 'todo' | 'done' = 'todo') 
     checkSeason: (number: number, done: boolean) =>
       applyEdits(setSeasonDone(device.library, getShow(), number, done)),
     resize: (count: number) => applyEdits(setSeasonCount(device.library, getShow(), count)),
+    markAddedAfterFinish: (number: number) =>
+      applyEdits([updateRecord('season', getSeasonId(itemId, number), { addedAfterFinish: true })]),
     reconcileWith(doneFlags: boolean[]) {
       applyEdits(
         doneFlags.map((done, index) =>
@@ -88,6 +90,20 @@ describe('reconcileSeasons', () => {
     const show = await setUpShow(2);
     show.reconcileWith([true, true]);
     expect(show.getShow().status).toBe('done');
+  });
+
+  test('keeps a show finished when its unchecked season was added afterwards', async () => {
+    const show = await setUpShow(2, 'done');
+    show.markAddedAfterFinish(2);
+    show.reconcileWith([true, false]);
+    expect(show.getShow().status).toBe('done');
+  });
+
+  test('does not finish a reopened show until its added season is checked', async () => {
+    const show = await setUpShow(2);
+    show.markAddedAfterFinish(2);
+    show.reconcileWith([true, false]);
+    expect(show.getShow().status).toBe('todo');
   });
 
   test('reopens a show that has an unchecked season', async () => {

@@ -10,7 +10,7 @@ from uuid import UUID, uuid5
 
 from sayso.library.ids import derive_default_folder_id, derive_season_id
 from sayso.library.models import Item, RankedList, RecommenderNote, Season, SyncedRecord
-from sayso.library.seasons import group_seasons
+from sayso.library.seasons import build_unseen_season_values, group_seasons
 from sayso.library.types import MAX_NOTE_LENGTH, MAX_REASON_LENGTH
 from sayso.library.writer import LibraryWriter
 
@@ -61,9 +61,13 @@ def merge_duplicates(library: LibraryWriter) -> None:
         _merge_item(library, duplicate, survivor)
     _redirect_references(library, [duplicate.id for duplicate in duplicates])
     finished_items = [item for item in duplicates.values() if item.status == "done"]
-    for seasons in group_seasons(library, finished_items).values():
+    seasons_by_item_id = group_seasons(library, finished_items)
+    for item in finished_items:
+        seasons = seasons_by_item_id[item.id]
+        values = build_unseen_season_values(item, seasons)
         for season in seasons:
-            library.update(season, done=True)
+            if not season.done:
+                library.update(season, **values)
 
 
 def forward_edit(
@@ -196,7 +200,11 @@ def _redirect_references(library: LibraryWriter, duplicate_ids: list[UUID]) -> N
 def _merge_season(library: LibraryWriter, duplicate: Season, item: Item) -> None:
     season_id = derive_season_id(item.id, duplicate.number)
     season = library.get(Season, season_id) or library.create(
-        Season, season_id, item_id=item.id, number=duplicate.number, done=item.status == "done"
+        Season,
+        season_id,
+        item_id=item.id,
+        number=duplicate.number,
+        added_after_finish=item.status == "done",
     )
     library.update(season, done=season.done or duplicate.done)
     library.update(duplicate, is_deleted=True, merged_into_id=season_id)

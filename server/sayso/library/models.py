@@ -119,6 +119,8 @@ class Season(SyncedRecord):
     item_id: Mapped[UUID]
     number: Mapped[int]
     done: Mapped[bool] = mapped_column(default=False)
+    # Such a season does not reopen its show by being unchecked.
+    added_after_finish: Mapped[bool] = mapped_column(default=False)
 
 
 class RecommenderNote(SyncedRecord):

@@ -1,8 +1,11 @@
-"""Keeps seasons that the server adds consistent with the app's rule: a show is done exactly when
-all its seasons are."""
+"""Keeps the seasons that the server adds consistent with the app's season rule.
+
+A show is done when all its seasons are, except those that were added after it was finished.
+"""
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
+from itertools import chain
 from uuid import UUID
 
 from sayso.library.ids import derive_season_id
@@ -11,21 +14,34 @@ from sayso.library.types import MAX_SEASON_NUMBER
 from sayso.library.writer import LibraryWriter
 
 
-def add_missing_seasons(library: LibraryWriter, season_counts: Mapping[Item, int]) -> None:
-    """Create each show's seasons up to its count, except those that the user deleted.
+def build_unseen_season_values(item: Item, seasons: Iterable[Season]) -> dict[str, bool]:
+    """Return the values for a season of `item` that the user has not seen among its `seasons`.
 
-    A season added to a finished show is done; otherwise the app's rule would reopen the show.
+    A show that was finished without any checked season was finished as a whole.
     """
-    seasons = {
-        derive_season_id(item.id, number): (item, number)
+    if item.status != "done":
+        return {}
+    if any(season.done and not season.is_deleted for season in seasons):
+        return {"added_after_finish": True}
+    return {"done": True}
+
+
+def add_missing_seasons(library: LibraryWriter, season_counts: Mapping[Item, int]) -> None:
+    """Create each show's seasons up to its count, except those that the user deleted."""
+    numbers_by_item = {
+        item: {
+            derive_season_id(item.id, number): number
+            for number in range(1, min(season_count, MAX_SEASON_NUMBER) + 1)
+        }
         for item, season_count in season_counts.items()
-        for number in range(1, min(season_count, MAX_SEASON_NUMBER) + 1)
     }
-    existing_seasons = library.load(Season, seasons)
-    for season_id, (item, number) in seasons.items():
-        if season_id not in existing_seasons:
-            is_done = item.status == "done"
-            library.create(Season, season_id, item_id=item.id, number=number, done=is_done)
+    library.load(Season, chain.from_iterable(numbers_by_item.values()))
+    for item, numbers_by_id in numbers_by_item.items():
+        existing_seasons = library.load(Season, numbers_by_id)
+        values = build_unseen_season_values(item, existing_seasons.values())
+        for season_id, number in numbers_by_id.items():
+            if season_id not in existing_seasons:
+                library.create(Season, season_id, item_id=item.id, number=number, **values)
 
 
 def group_seasons(library: LibraryWriter, items: Iterable[Item]) -> dict[UUID, list[Season]]:
@@ -38,13 +54,17 @@ def group_seasons(library: LibraryWriter, items: Iterable[Item]) -> dict[UUID, l
 
 
 def align_unedited_seasons(library: LibraryWriter) -> None:
-    """Extend a check-off to the seasons that the device had not pulled when it was made."""
+    """Keep the seasons that a device had not pulled from reverting its edit of a show's status."""
     items = library.list_changed(Item, "status")
     seasons_by_item_id = group_seasons(library, items)
     for item in items:
         seasons = seasons_by_item_id[item.id]
-        is_done = item.status == "done"
-        if is_done != all(season.done for season in seasons):
-            for season in seasons:
-                if "done" not in season.field_times:
-                    library.update(season, done=is_done)
+        unedited_seasons = [season for season in seasons if "done" not in season.field_times]
+        if item.status == "done":
+            values = build_unseen_season_values(item, seasons)
+            for season in unedited_seasons:
+                if not season.done:
+                    library.update(season, **values)
+        elif all(season.done for season in seasons):
+            for season in unedited_seasons:
+                library.update(season, done=False)

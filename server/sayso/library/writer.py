@@ -7,7 +7,7 @@ from functools import cache
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnDefault, ColumnElement, Executable, Text, any_, literal, select
+from sqlalchemy import ColumnDefault, ColumnElement, Executable, Text, and_, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
@@ -160,7 +160,10 @@ class LibraryWriter:
         return self.version
 
     def _match_values(
-        self, model: type[SyncedRecord], column: InstrumentedAttribute[Any], values: Iterable[object]
+        self,
+        model: type[SyncedRecord],
+        column: InstrumentedAttribute[Any],
+        values: Iterable[object],
     ) -> ColumnElement[bool]:
         """Match the owner's records whose `column` holds one of `values`.
 
@@ -168,8 +171,10 @@ class LibraryWriter:
         as text rules out the indexes that begin with `owner_id`, which leaves that of `column`.
         """
         if column.key in LOOKUP_COLUMN_NAMES:
-            return match_any(column, values) & (model.owner_id.cast(Text) == str(self.owner_id))
-        return match_any(column, values) & (model.owner_id == self.owner_id)
+            is_owned = model.owner_id.cast(Text) == str(self.owner_id)
+        else:
+            is_owned = model.owner_id == self.owner_id
+        return and_(is_owned, match_any(column, values))
 
     def _query(self, model: type[RecordT], *conditions: ColumnElement[bool]) -> list[RecordT]:
         """Load and cache records. `conditions` must restrict them to the owner."""

@@ -61,6 +61,7 @@ class SeasonFields(TypedDict, total=False):
     item_id: UUID
     number: Annotated[int, Field(ge=1, le=types.MAX_SEASON_NUMBER)]
     done: bool
+    added_after_finish: bool
 
 
 @with_config(_CONFIG)

@@ -45,6 +45,7 @@ class SeasonRecord(Record):
     item_id: UUID
     number: int
     done: bool
+    added_after_finish: bool
 
 
 class RecommenderNoteRecord(Record):

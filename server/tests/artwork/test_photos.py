@@ -1,5 +1,6 @@
 import errno
 import os
+from datetime import timedelta
 from io import BytesIO
 from uuid import uuid4
 
@@ -11,9 +12,7 @@ from sayso.artwork.images import MAX_SIDE_PIXELS
 from sayso.artwork.keys import get_photo_key
 from sayso.artwork.router import MAX_PHOTO_BYTES
 from sayso.artwork.tasks import delete_unreferenced_photos
-from sayso.core.clock import get_current_time
 from sayso.library import erasure
-from datetime import timedelta
 from tests.support.sync_client import SyncClient, build_change
 
 

@@ -189,14 +189,44 @@ def test_refresh_adds_a_new_season_to_a_show_in_progress(device, runtime):
     assert device.pull_seasons(item_id) == {1: True, 2: False, 3: False}
 
 
-def test_refresh_keeps_a_finished_show_finished(device, runtime):
+def test_typed_show_that_is_finished_gains_checked_seasons(device, runtime):
+    load_rows(runtime, SHOW)
+
+    assert device.pull_seasons(save_typed(device, SHOW, status="done")) == {1: True, 2: True}
+
+
+@pytest.fixture
+def renewed_show_id(device, runtime):
+    """A finished show to which a refresh added a third season."""
     load_rows(runtime, SHOW)
     item_id = save_typed(device, SHOW, status="done", doneAt=DONE_AT)
+    reload_rows(runtime, {**SHOW, "seasonCount": 3})
+    return item_id
 
+
+def test_refresh_keeps_a_finished_show_finished(device, renewed_show_id):
+    assert device.pull_item(renewed_show_id)["doneAt"] == DONE_AT
+
+
+def test_new_season_of_a_finished_show_is_unchecked(device, renewed_show_id):
+    assert device.pull_seasons(renewed_show_id) == {1: True, 2: True, 3: False}
+
+
+def test_new_season_of_a_finished_show_is_marked_as_added_later(device, renewed_show_id):
+    seasons = device.pull_records("seasons").values()
+
+    assert [season["number"] for season in seasons if season["addedAfterFinish"]] == [3]
+
+
+def test_offline_check_off_leaves_a_season_released_meanwhile_unchecked(device, runtime):
+    load_rows(runtime, SHOW)
+    item_id = save_typed(device, SHOW)
+    checks = [build_change("season", id_, done=True) for id_ in device.pull_records("seasons")]
     reload_rows(runtime, {**SHOW, "seasonCount": 3})
 
-    assert device.pull_item(item_id)["doneAt"] == DONE_AT
-    assert device.pull_seasons(item_id) == {1: True, 2: True, 3: True}
+    device.apply(build_change("item", item_id, status="done"), *checks)
+
+    assert device.pull_seasons(item_id) == {1: True, 2: True, 3: False}
 
 
 def test_refresh_does_not_recreate_a_deleted_season(device, runtime):

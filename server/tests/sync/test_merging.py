@@ -105,6 +105,16 @@ def test_merge_keeps_the_done_state_with_its_seasons(device):
     assert device.pull_seasons(first_id) == {1: True}
 
 
+def test_merge_into_a_finished_show_leaves_a_newer_season_unchecked(device):
+    first_id = save_show(device, status="done")
+    device.apply(build_season(first_id, 1, done=True))
+    second = device.build_item("Dark", "tv", externalId="dark")
+
+    device.apply(second, build_season(second["id"], 1), build_season(second["id"], 2))
+
+    assert device.pull_seasons(first_id) == {1: True, 2: False}
+
+
 def test_merge_combines_seasons(device):
     first_id = save_show(device)
     device.apply(build_season(first_id, 1, done=True), build_season(first_id, 2))

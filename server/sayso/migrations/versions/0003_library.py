@@ -84,6 +84,7 @@ def upgrade() -> None:
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("added_after_finish", sa.Boolean(), nullable=False),
     )
     op.create_index("ix_seasons_item_id", "seasons", ["item_id"])
 
