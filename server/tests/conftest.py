@@ -2,6 +2,7 @@
 
 import shutil
 from contextlib import ExitStack, contextmanager
+from unittest.mock import patch
 
 import pytest
 from hypothesis import settings as hypothesis_settings
@@ -14,6 +15,7 @@ from sayso.adapters.bundle import build_adapters
 from sayso.app import create_app
 from sayso.core.database import Base
 from sayso.core.hints import get_hint_channel
+from sayso.core.read_pool import ReadPool
 from sayso.jobs import JOBS
 from tests.support.api_server import serve_app
 from tests.support.sync_client import SyncClient
@@ -139,13 +141,15 @@ def record_queries(runtime):
         def append_statement(_connection, _cursor, statement, *_):
             statements.append(statement)
 
-        engines = (runtime.engine, runtime.read_engine)
-        for engine in engines:
-            event.listen(engine, "before_cursor_execute", append_statement)
+        async def fetch_recorded_rows(statement, parameters):
+            statements.append(str(statement))
+            return await ReadPool.fetch_rows(runtime.read_pool, statement, parameters)
+
+        event.listen(runtime.engine, "before_cursor_execute", append_statement)
         try:
-            yield statements
+            with patch.object(runtime.read_pool, "fetch_rows", fetch_recorded_rows):
+                yield statements
         finally:
-            for engine in engines:
-                event.remove(engine, "before_cursor_execute", append_statement)
+            event.remove(runtime.engine, "before_cursor_execute", append_statement)
 
     return record

@@ -12,13 +12,13 @@ from sayso.core.runtime import CurrentRuntime
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-def authenticate_request(
+async def authenticate_request(
     runtime: CurrentRuntime,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> AuthenticatedUser:
     if credentials is None:
         raise SessionExpiredError
-    return authenticate_token(runtime, credentials.credentials)
+    return await authenticate_token(runtime, credentials.credentials)
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_request)]

@@ -3,10 +3,11 @@
 import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Connection, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from sayso.accounts.models import DeletedAccount, User, is_premium_active
@@ -32,6 +33,9 @@ _AUTHENTICATION_QUERY = (
     )
     .join(DeviceSession, DeviceSession.user_id == User.id)
     .where(DeviceSession.id == bindparam("session_id"))
+)
+_TOMBSTONE_QUERY = select(DeletedAccount.deleted_at).where(
+    DeletedAccount.user_id_digest == bindparam("digest")
 )
 
 
@@ -65,15 +69,15 @@ def start_session(session: Session, settings: Settings, user_id: UUID) -> str:
         "sid": str(device_session.id),
         "exp": device_session.expires_at,
     }
-    return jwt.encode(claims, _load_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.require_secret_key()), TOKEN_ALGORITHM)
 
 
-def authenticate_token(runtime: Runtime, token: str) -> AuthenticatedUser:
+async def authenticate_token(runtime: Runtime, token: str) -> AuthenticatedUser:
     """Resolve `token` in one query. Raise SessionExpiredError or AccountDeletedError."""
     try:
         claims = jwt.decode(
             token,
-            _load_key(runtime.settings),
+            _load_key(runtime.settings.require_secret_key()),
             algorithms=[TOKEN_ALGORITHM],
             issuer=TOKEN_ISSUER,
             options={"require": ["exp", "sub", "sid"]},
@@ -81,23 +85,18 @@ def authenticate_token(runtime: Runtime, token: str) -> AuthenticatedUser:
     except jwt.InvalidTokenError:
         raise SessionExpiredError from None
 
-    return runtime.run_read(
-        lambda connection: _load_user(connection, UUID(claims["sub"]), UUID(claims["sid"]))
-    )
-
-
-def _load_user(connection: Connection, user_id: UUID, session_id: UUID) -> AuthenticatedUser:
-    row = connection.execute(_AUTHENTICATION_QUERY, {"session_id": session_id}).first()
-    if row is not None:
-        return AuthenticatedUser(*row)
-    is_tombstone = DeletedAccount.user_id_digest == hash_user_id(user_id)
-    deleted_at = connection.scalar(select(DeletedAccount.deleted_at).where(is_tombstone))
-    raise AccountDeletedError if deleted_at else SessionExpiredError
+    rows = await runtime.read_pool.fetch_rows(_AUTHENTICATION_QUERY, {"session_id": claims["sid"]})
+    if rows:
+        return AuthenticatedUser(*rows[0])
+    digest = hash_user_id(UUID(claims["sub"]))
+    is_deleted = await runtime.read_pool.fetch_rows(_TOMBSTONE_QUERY, {"digest": digest})
+    raise AccountDeletedError if is_deleted else SessionExpiredError
 
 
 def hash_user_id(user_id: UUID) -> bytes:
     return hashlib.sha256(user_id.bytes).digest()
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.require_secret_key(), TOKEN_ALGORITHM)
+@lru_cache(maxsize=1)
+def _load_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, TOKEN_ALGORITHM)

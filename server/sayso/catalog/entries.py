@@ -1,10 +1,11 @@
 """Reads entries in the form that the API and other features use."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from contextlib import suppress
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from sayso.catalog.arrays import format_array
@@ -12,7 +13,7 @@ from sayso.catalog.schemas import CatalogResult
 
 ARTWORK_PATH_PREFIX = "/api/v1/catalog/artwork/"
 
-_RESULTS = text(f"""
+RESULTS_STATEMENT = text(f"""
     SELECT CAST(id AS text) AS id, category, title, year, creator,
         '{ARTWORK_PATH_PREFIX}' || artwork_name AS artwork_url, description, rating, rating_source,
         trailer_url, season_count, address, lat, lng
@@ -26,16 +27,18 @@ def get_entries(session: Session, ids: Iterable[str]) -> dict[str, CatalogResult
     for entry_id in set(ids):
         with suppress(ValueError):
             valid_ids.append(str(UUID(entry_id)))
-    return fetch_results(session.connection(), valid_ids)
+    return fetch_results(session, valid_ids)
 
 
-def fetch_results(connection: Connection, ids: list[str]) -> dict[str, CatalogResult]:
+def fetch_results(session: Session, ids: list[str]) -> dict[str, CatalogResult]:
     """Return the entries by id. Each of `ids` must be a well-formed UUID."""
-    if not ids:
-        return {}
-    rows = connection.execute(_RESULTS, {"ids": format_array(ids)})
-    names = list(rows.keys())
+    rows = session.execute(RESULTS_STATEMENT, {"ids": format_array(ids)}).all() if ids else []
+    return parse_results(rows)
+
+
+def parse_results(rows: Iterable[Sequence[Any]]) -> dict[str, CatalogResult]:
+    """Convert the rows of RESULTS_STATEMENT, whose columns are in the order of the fields."""
+    names = list(CatalogResult.model_fields)
     return {
-        row[0]: CatalogResult.model_validate(dict(zip(names, row, strict=True)))
-        for row in rows.all()
+        row[0]: CatalogResult.model_validate(dict(zip(names, row, strict=True))) for row in rows
     }

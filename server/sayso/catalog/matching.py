@@ -45,7 +45,7 @@ def match_entries(session: Session, queries: Sequence[MatchQuery]) -> list[Catal
         or _match_title(query, title, entries_by_title[title_key])
         for query, title, title_key in zip(queries, titles, title_keys, strict=True)
     ]
-    results = fetch_results(session.connection(), [entry_id for entry_id in entry_ids if entry_id])
+    results = fetch_results(session, [entry_id for entry_id in entry_ids if entry_id])
     return [results.get(entry_id) if entry_id else None for entry_id in entry_ids]
 
 
@@ -53,11 +53,7 @@ def find_identified_entry(session: Session, scheme: str, value: str) -> CatalogR
     """Return the entry with an identifier in any category, or None unless there is exactly one."""
     identifier = format_identifier(scheme, value)
     entry_ids = [entry.id for entry in find_by_identifiers(session, [identifier])[identifier]]
-    return (
-        fetch_results(session.connection(), entry_ids).get(entry_ids[0])
-        if len(entry_ids) == 1
-        else None
-    )
+    return fetch_results(session, entry_ids).get(entry_ids[0]) if len(entry_ids) == 1 else None
 
 
 def _normalize_title(title: str) -> str:

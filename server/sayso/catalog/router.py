@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Path, Query
 from fastapi.responses import FileResponse
 from sqlalchemy import select
 
@@ -18,7 +18,7 @@ from sayso.catalog.schemas import (
 from sayso.catalog.search.query import Location
 from sayso.catalog.search.service import search_entries
 from sayso.core.errors import InvalidRequestError, NotFoundError, describe_errors
-from sayso.core.runtime import CurrentRuntime, Runtime
+from sayso.core.runtime import CurrentRuntime
 from sayso.core.schemas import Text
 
 router = APIRouter(tags=["catalog"])
@@ -27,38 +27,26 @@ public_router = APIRouter(tags=["catalog"])
 QueryText = Annotated[Text, Query(min_length=1, max_length=200)]
 
 
-@router.get("/catalog/search", response_model=CatalogResults)
-def search_catalog(
+@router.get("/catalog/search")
+async def search_catalog(
     runtime: CurrentRuntime, query: QueryText, category: Category | None = None
-) -> Response:
+) -> CatalogResults:
     """Search one category, or without `category` all of them except places."""
-    return _run_search(runtime, query, category, None)
+    return CatalogResults(results=await search_entries(runtime.read_pool, query, category))
 
 
-@router.get("/places/search", response_model=CatalogResults)
-def search_places(
+@router.get("/places/search")
+async def search_places(
     runtime: CurrentRuntime,
     query: QueryText,
     lat: Annotated[float | None, Query(ge=-90, le=90)] = None,
     lng: Annotated[float | None, Query(ge=-180, le=180)] = None,
-) -> Response:
+) -> CatalogResults:
     """Search places by name and address. `lat` and `lng` favor nearby ones and are not stored."""
     location = None if lat is None or lng is None else Location(lat, lng)
     if location is None and lat != lng:
         raise InvalidRequestError("lat and lng must be given together.")
-    return _run_search(runtime, query, "place", location)
-
-
-def _run_search(
-    runtime: Runtime, query: str, category: str | None, location: Location | None
-) -> Response:
-    """Serialize the results here, because FastAPI would validate them again in another thread."""
-    results = runtime.run_read(
-        lambda connection: search_entries(connection, query, category, location)
-    )
-    return Response(
-        CatalogResults(results=results).model_dump_json(), media_type="application/json"
-    )
+    return CatalogResults(results=await search_entries(runtime.read_pool, query, "place", location))
 
 
 @router.get("/catalog/lookup")

@@ -1,22 +1,19 @@
 """The resources of one process, shared by routes, jobs and commands."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 from fastapi import Depends
-from sqlalchemy import Connection
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
 from sayso.adapters.bundle import Adapters, build_adapters
-from sayso.core.database import create_database_engine, create_read_engine
+from sayso.core.database import create_database_engine
 from sayso.core.hints import HintPublisher, get_pending_hints
 from sayso.core.jobs import create_celery, get_pending_jobs, send_jobs
+from sayso.core.read_pool import ReadPool
 from sayso.core.settings import Settings, load_settings
-
-T = TypeVar("T")
 
 
 class Runtime:
@@ -26,7 +23,7 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_database_engine(settings)
-        self.read_engine = create_read_engine(settings)
+        self.read_pool = ReadPool(settings)
         self.celery = create_celery(settings)
         self._hint_publisher = HintPublisher(settings)
 
@@ -43,20 +40,8 @@ class Runtime:
         self._hint_publisher.publish(get_pending_hints(session))
         send_jobs(self.celery, get_pending_jobs(session))
 
-    def run_read(self, operation: Callable[[Connection], T]) -> T:
-        """Run read-only index lookups outside a transaction. `operation` may be called twice."""
-        try:
-            with self.read_engine.connect() as connection:
-                return operation(connection)
-        except DBAPIError as error:
-            if not error.connection_invalidated:
-                raise
-        # PostgreSQL restarted, and SQLAlchemy has discarded the pool's connections.
-        with self.read_engine.connect() as connection:
-            return operation(connection)
-
     def close(self) -> None:
-        self.read_engine.dispose()
+        self.read_pool.close()
         self.engine.dispose()
         self.celery.close()
         self._hint_publisher.close()

@@ -4,12 +4,10 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import BaseModel, ValidationError
-from sqlalchemy import exc as database_errors
 
 from sayso.auth.sessions import authenticate_token
-from sayso.core.errors import AccountDeletedError, SessionExpiredError
+from sayso.core.errors import AccountDeletedError, ServiceUnavailableError, SessionExpiredError
 from sayso.core.runtime import CurrentRuntime, Runtime
 from sayso.live.hub import HintHub, HintQueue
 
@@ -32,13 +30,13 @@ async def stream_hints(websocket: WebSocket, runtime: CurrentRuntime) -> None:
             await _serve_connection(websocket, runtime)
         except (SessionExpiredError, AccountDeletedError) as error:
             await websocket.close(CLOSE_CODE_SESSION_INVALID, error.code)
-        except (database_errors.OperationalError, database_errors.TimeoutError):
+        except ServiceUnavailableError:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def _serve_connection(websocket: WebSocket, runtime: Runtime) -> None:
     token = await _receive_token(websocket)
-    user = await run_in_threadpool(authenticate_token, runtime, token)
+    user = await authenticate_token(runtime, token)
     hub: HintHub = websocket.app.state.hint_hub
     with hub.subscribe(user.id) as queue:
         await websocket.send_json({"type": "ready"})
@@ -73,7 +71,7 @@ async def _send_hints(websocket: WebSocket, runtime: Runtime, token: str, queue:
     while True:
         hint_types = await queue.take_all(PING_INTERVAL_SECONDS)
         if "account" in hint_types:
-            await run_in_threadpool(authenticate_token, runtime, token)
+            await authenticate_token(runtime, token)
         for message_type in sorted(hint_types) or ["ping"]:
             await websocket.send_json({"type": message_type})
 

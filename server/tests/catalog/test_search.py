@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from dev.databases import create_temporary_database
@@ -23,9 +25,7 @@ def find_titles():
         load_rows(runtime, *({"title": title, "year": 1961} for title in OBSCURE_TITLES))
 
         def find_titles(text, category="movie"):
-            results = runtime.run_read(
-                lambda connection: search_entries(connection, text, category)
-            )
+            results = asyncio.run(search_entries(runtime.read_pool, text, category))
             return [f"{result.title} ({result.year})" for result in results]
 
         yield find_titles

@@ -88,6 +88,4 @@ def test_account_deletion_closes_the_socket_of_another_device(api_url, account, 
 
 def test_open_socket_holds_no_database_connection(api_url, runtime, account):
     with open_authenticated_socket(api_url, account.token):
-        pools = (runtime.engine.pool, runtime.read_engine.pool)
-
-        assert wait_until(lambda: not any(pool.checkedout() for pool in pools))
+        assert wait_until(lambda: not runtime.engine.pool.checkedout())

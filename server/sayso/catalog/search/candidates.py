@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from sqlalchemy import Connection, TextClause
+from sqlalchemy import TextClause
 
 from sayso.catalog.arrays import format_array
 from sayso.catalog.models import WORK_CATEGORIES
@@ -22,6 +22,7 @@ from sayso.catalog.terms import (
     build_typo_probes,
     build_word_term,
 )
+from sayso.core.read_pool import ReadPool
 
 # Further words cost an index scan each and narrow the result no more than a filter does.
 _MAX_INDEXED_WORDS = 3
@@ -41,7 +42,7 @@ class Candidate(NamedTuple):
     lng: float | None
 
 
-def fetch_direct_candidates(connection: Connection, query: SearchQuery) -> list[Candidate]:
+async def fetch_direct_candidates(pool: ReadPool, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` as typed, or as a whole with one typo."""
     text = query.title_key
     allows_typo = len(text) >= MIN_TYPO_LENGTH and not _LIKE_WILDCARD.search(text)
@@ -56,12 +57,12 @@ def fetch_direct_candidates(connection: Connection, query: SearchQuery) -> list[
         "word_patterns": [f"% {_LIKE_WILDCARD.sub('_', word)}%" for word in query.required_words],
     }
     statement = statements.build_direct_statement(_get_scope(query))
-    return _fetch_candidates(connection, statement, parameters)
+    return await _fetch_candidates(pool, statement, parameters)
 
 
-def fetch_relaxed_candidates(connection: Connection, query: SearchQuery) -> list[Candidate]:
+async def fetch_relaxed_candidates(pool: ReadPool, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` with a word corrected or its last words dropped."""
-    term_groups = _build_corrected_term_groups(connection, _select_indexed_words(query))
+    term_groups = await _build_corrected_term_groups(pool, _select_indexed_words(query))
     term_groups += [[term] for term in _list_scope_terms(query)]
     word_counts = range(1, min(len(query.words), _MAX_TITLE_WORDS))
     parameters = {
@@ -70,17 +71,17 @@ def fetch_relaxed_candidates(connection: Connection, query: SearchQuery) -> list
         "title_keys": [build_title_key(" ".join(query.words[:count])) for count in word_counts],
     }
     statement = statements.build_relaxed_statement(_get_scope(query), len(term_groups))
-    return _fetch_candidates(connection, statement, parameters)
+    return await _fetch_candidates(pool, statement, parameters)
 
 
-def _fetch_candidates(
-    connection: Connection, statement: TextClause, parameters: dict[str, object]
+async def _fetch_candidates(
+    pool: ReadPool, statement: TextClause, parameters: dict[str, object]
 ) -> list[Candidate]:
     values = {
         name: format_array(value) if isinstance(value, list) else value
         for name, value in parameters.items()
     }
-    return list(map(Candidate._make, connection.execute(statement, values).all()))
+    return list(map(Candidate._make, await pool.fetch_rows(statement, values)))
 
 
 def _list_possible_title_keys(query: SearchQuery) -> list[str]:
@@ -100,7 +101,7 @@ def _select_indexed_words(query: SearchQuery) -> list[str]:
     return [word for word in words if len(word) > 1 or len(words[0]) < STEM_LENGTH]
 
 
-def _build_corrected_term_groups(connection: Connection, words: list[str]) -> list[list[int]]:
+async def _build_corrected_term_groups(pool: ReadPool, words: list[str]) -> list[list[int]]:
     """Return for each of `words` its own term and the terms of the stems one edit from it."""
     spellings = {word: _list_stem_spellings(word) for word in words}
     probes = [
@@ -110,7 +111,8 @@ def _build_corrected_term_groups(connection: Connection, words: list[str]) -> li
         for probe in build_typo_probes(spelling, length)
     ]
     parameters = {"typo_probes": format_array(set(probes))}
-    joined_stems = f" {connection.scalar(statements.SIMILAR_STEMS, parameters) or ''}"
+    rows = await pool.fetch_rows(statements.SIMILAR_STEMS, parameters)
+    joined_stems = "".join(f" {stems}" for (stems,) in rows)
     stems = joined_stems.split()
     # The last word of a query may be incomplete, so a prefix of a stem counts as known.
     unknown_words = [

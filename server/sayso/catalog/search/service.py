@@ -1,30 +1,32 @@
 """The entry point of catalog and place search."""
 
-from sqlalchemy import Connection
-
-from sayso.catalog.entries import fetch_results
+from sayso.catalog.arrays import format_array
+from sayso.catalog.entries import RESULTS_STATEMENT, parse_results
 from sayso.catalog.schemas import CatalogResult
 from sayso.catalog.search.candidates import fetch_direct_candidates, fetch_relaxed_candidates
 from sayso.catalog.search.classification import MatchKind
 from sayso.catalog.search.query import Location, parse_query
 from sayso.catalog.search.ranking import Match, rank_matches, select_matches
+from sayso.core.read_pool import ReadPool
 
 RESULT_LIMIT = 20
 _MIN_WORD_MATCHES = 3
 
 
-def search_entries(
-    connection: Connection, text: str, category: str | None = None, location: Location | None = None
+async def search_entries(
+    pool: ReadPool, text: str, category: str | None = None, location: Location | None = None
 ) -> list[CatalogResult]:
     """Return the best entries for `text`. `location` biases a search of the category "place"."""
     query = parse_query(text, category, location)
     if not query.words:
         return []
-    matches = select_matches(query, fetch_direct_candidates(connection, query))
+    matches = select_matches(query, await fetch_direct_candidates(pool, query))
     if _needs_relaxed_search(matches):
-        matches += select_matches(query, fetch_relaxed_candidates(connection, query))
+        matches += select_matches(query, await fetch_relaxed_candidates(pool, query))
     entry_ids = rank_matches(query, matches)[:RESULT_LIMIT]
-    results = fetch_results(connection, entry_ids)
+    results = parse_results(
+        await pool.fetch_rows(RESULTS_STATEMENT, {"ids": format_array(entry_ids)})
+    )
     return [results[entry_id] for entry_id in entry_ids if entry_id in results]
 
 

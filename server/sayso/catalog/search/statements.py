@@ -1,7 +1,7 @@
 """The SQL that fetches search candidates from `catalog_titles`.
 
 Every branch has a small LIMIT and its own index, so the cost of a query does not grow with the
-number of titles that match it. The statements rely on the planner settings of `Runtime.run_read`:
+number of titles that match it. The statements rely on the planner settings of `ReadPool`:
 planning them takes longer than running them, and a LIMIT invites a sequential scan.
 """
 
@@ -52,8 +52,7 @@ _MISSPELLED_TITLES = f"""
 """
 
 SIMILAR_STEMS = text(
-    "SELECT string_agg(stems, ' ') FROM catalog_stems "
-    "WHERE typo_key = ANY(CAST(:typo_probes AS integer[]))"
+    "SELECT stems FROM catalog_stems WHERE typo_key = ANY(CAST(:typo_probes AS integer[]))"
 )
 
 
