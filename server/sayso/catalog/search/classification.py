@@ -100,9 +100,8 @@ def _is_title_with_context(query: SearchQuery, candidate: Candidate) -> bool:
     """Return whether `query` is the title plus whole words of the creator, year or address."""
     before, title, after = f" {query.text} ".partition(f" {strip_article(candidate.title)} ")
     context = candidate.words[len(candidate.title) + 1 :] + " "
-    return bool(title) and all(
-        word in OPTIONAL_WORDS or f" {word} " in context for word in f"{before} {after}".split()
-    )
+    other_words = set(f"{before} {after}".split()) - OPTIONAL_WORDS
+    return bool(title and other_words) and all(f" {word} " in context for word in other_words)
 
 
 def _is_title_with_unknown_words(query: SearchQuery, candidate: Candidate) -> bool:
