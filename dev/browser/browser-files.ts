@@ -36,6 +36,7 @@ export const browserFiles: Files = {
     return file ? describeFile(file) : null;
   },
   deleteStoredFile: (key) => del(key, fileStore),
+  clearCache: async () => {},
   async appendToFormData(formData, fieldName, file) {
     formData.append(fieldName, await readFile(file));
   },

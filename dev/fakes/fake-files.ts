@@ -34,6 +34,8 @@ export class FakeFiles implements Files {
     this.storedFiles.delete(key);
   }
 
+  async clearCache() {}
+
   async appendToFormData(formData: FormData, fieldName: string, file: LocalFile) {
     formData.append(fieldName, this.contents.get(file.uri) ?? file.uri);
   }

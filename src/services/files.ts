@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
@@ -26,6 +27,8 @@ export interface Files {
   getStoredFile(key: string): Promise<LocalFile | null>;
   /** Does nothing when no file is stored under `key`. */
   deleteStoredFile(key: string): Promise<void>;
+  /** Deletes cached images and temporary files, which include the user's photos and exports. */
+  clearCache(): Promise<void>;
   appendToFormData(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
 }
 
@@ -33,6 +36,9 @@ export interface Files {
 const MAX_PHOTO_DIMENSION = 1200;
 const PHOTO_QUALITY = 0.85;
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
+const TEXT_DIRECTORY = 'TextFiles';
+// The other names are the Expo modules' own. The rest of the cache holds files still in use.
+const TEMPORARY_DIRECTORIES = [TEXT_DIRECTORY, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 const getStorageDirectory = () => new Directory(Paths.document, 'uploads');
 
@@ -64,8 +70,8 @@ export const files: Files = {
   },
 
   async createTextFile(name, mimeType, content) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, TEXT_DIRECTORY, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     return { ...describeFile(file), mimeType };
   },
@@ -86,6 +92,14 @@ export const files: Files = {
   async deleteStoredFile(key) {
     const file = new File(getStorageDirectory(), key);
     if (file.exists) file.delete();
+  },
+
+  async clearCache() {
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    for (const name of TEMPORARY_DIRECTORIES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 
   async appendToFormData(formData, fieldName, { uri, name, mimeType }) {

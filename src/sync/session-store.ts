@@ -96,6 +96,7 @@ export class SessionStore {
     const steps = [tokenStorage.deleteToken(), keyValueStorage.removeItem(USER_KEY)];
     if (reason !== 'session_expired') {
       steps.push(
+        files.clearCache(),
         files.deleteStoredFile(getImportFileKey(connection.userId)),
         deleteQueuedPhotoFiles(connection.storage, files).finally(() =>
           connection.storage.destroy(),

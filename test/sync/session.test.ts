@@ -116,3 +116,10 @@ test('a sync that ends after sign-out writes nothing', async () => {
   await account.syncOnce();
   expect(services.keyValueStorage.values.size).toBe(0);
 });
+
+test('signing out clears cached images and temporary files', async () => {
+  const { services, session } = await setUpSession();
+  const clearCache = jest.spyOn(services.files, 'clearCache');
+  await session.signOut();
+  expect(clearCache).toHaveBeenCalledTimes(1);
+});

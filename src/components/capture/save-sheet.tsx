@@ -96,20 +96,20 @@ export function SaveSheet(props: SaveSheetProps) {
         placeholder={t('note.placeholder')}
         returnKeyType="done"
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {canAddAnother && (
           <Button
             size="large"
             variant="outline"
             label={t('saveSheet.addAnother')}
-            className="shrink"
+            className="grow"
             onPress={() => submitForm('addAnother')}
           />
         )}
         <Button
           size="large"
           label={t('common:actions.done')}
-          className="grow"
+          className="grow-[100]"
           onPress={() => submitForm('done')}
         />
       </View>
