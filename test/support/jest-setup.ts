@@ -42,3 +42,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 80 }),
   };
 });
+
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () =>
+  jest.requireActual('./mocks/android-switch'),
+);
