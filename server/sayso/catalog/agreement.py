@@ -3,7 +3,7 @@
 import math
 import re
 
-from sayso.catalog.normalization import ARTICLES, normalize_text
+from sayso.catalog.normalization import normalize_text
 
 _NAME_SEPARATOR = re.compile(r"[,;/&]| and | with ")
 _ADDRESS_ABBREVIATIONS = {
@@ -27,9 +27,10 @@ def do_creators_agree(first: str, second: str) -> bool:
     """
     if normalize_text(first).replace(" ", "") == normalize_text(second).replace(" ", ""):
         return True
-    first_names, second_names = _list_names(first), _list_names(second)
-    return any(name <= other for name in first_names for other in second_names) or any(
-        name <= other for name in second_names for other in first_names
+    return any(
+        _is_short_form(name, other) or _is_short_form(other, name)
+        for name in _list_names(first)
+        for other in _list_names(second)
     )
 
 
@@ -54,15 +55,26 @@ def compute_distance_km(lat: float, lng: float, other_lat: float, other_lng: flo
     return 2 * _EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))
 
 
-def _list_names(credit: str) -> list[set[str]]:
-    """Return the words, without initials, of the whole credit and of each full name in it."""
-    whole = _list_name_words(credit)
+def _list_names(credit: str) -> list[list[str]]:
+    """Return the words of the whole credit, of each full name in it, and of its inverted form."""
     names = [_list_name_words(name) for name in _NAME_SEPARATOR.split(credit)]
-    return [name for name in names if len(name) > 1] + ([whole] if whole else [])
+    surname, _, given_names = credit.partition(",")
+    inverted = _list_name_words(f"{given_names} {surname}")
+    return [_list_name_words(credit), inverted, *(name for name in names if len(name) > 1)]
 
 
-def _list_name_words(name: str) -> set[str]:
-    return {word for word in normalize_text(name).split() if len(word) > 1} - ARTICLES - {"and"}
+def _list_name_words(name: str) -> list[str]:
+    return [word for word in normalize_text(name).split() if word not in ("the", "and")]
+
+
+def _is_short_form(name: list[str], other: list[str]) -> bool:
+    """Return whether `other` has all the words of `name`, which may be a surname and initials."""
+    words, other_words = ([word for word in each if len(word) > 1] for each in (name, other))
+    if len(words) != 1:
+        return bool(words) and set(words) <= set(other_words)
+    initials, other_initials = ({w[0] for w in each if w != words[0]} for each in (name, other))
+    are_initials_compatible = not (initials and other_initials) or bool(initials & other_initials)
+    return words == other_words[-1:] and are_initials_compatible
 
 
 def _list_address_words(address: str) -> set[str]:

@@ -22,11 +22,22 @@ _ELIDED_ARTICLE = re.compile(r"\b[dlDL]['’](\w+)")
 # Thai, kana and Han characters, which are written without spaces between words.
 _UNSPACED_RUN = re.compile("[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]+")
 _NUMBER_NAMES = "one two three four five six seven eight nine ten eleven twelve thirteen"
-_DIGITS_BY_NAME = {name: str(number) for number, name in enumerate(_NUMBER_NAMES.split(), start=1)}
-_NUMBER_SPELLINGS = {
+_SHORT_FORMS = {
+    **{name: str(number) for number, name in enumerate(_NUMBER_NAMES.split(), start=1)},
+    "twenty": "20",
+    "fifty": "50",
+    "hundred": "100",
+    "thousand": "1000",
+    "doctor": "dr",
+    "mister": "mr",
+    "saint": "st",
+    "versus": "vs",
+    "volume": "vol",
+}
+_OTHER_SPELLINGS = {
     **ROMAN_NUMERALS,
-    **_DIGITS_BY_NAME,
-    **{digits: name for name, digits in _DIGITS_BY_NAME.items()},
+    **_SHORT_FORMS,
+    **{short_form: word for word, short_form in _SHORT_FORMS.items()},
 }
 
 
@@ -78,9 +89,9 @@ def list_extra_words(text: str) -> list[str]:
     return words
 
 
-def list_number_spellings(words: list[str]) -> list[str]:
-    """Return the other spellings of the numbers among `words`: "2" for "ii", "twelve" for "12"."""
-    return [_NUMBER_SPELLINGS[word] for word in words if word in _NUMBER_SPELLINGS]
+def list_other_spellings(words: list[str]) -> list[str]:
+    """Return other spellings of the numbers and abbreviations in `words`, such as "2" for "ii"."""
+    return [_OTHER_SPELLINGS[word] for word in words if word in _OTHER_SPELLINGS]
 
 
 def build_typo_keys(text: str, length: int | None = None) -> list[int]:

@@ -1,5 +1,6 @@
 import pytest
 
+from sayso.catalog.agreement import do_creators_agree
 from sayso.catalog.matching import MatchQuery, match_entries
 from tests.support.catalog import load_rows
 
@@ -94,6 +95,23 @@ def test_ambiguous_or_conflicting_query_stays_unmatched(match, query):
 )
 def test_unambiguous_query_is_matched(match, query, expected_year):
     assert match(query)[0][0] == expected_year
+
+
+@pytest.mark.parametrize(
+    ("first", "second", "expected"),
+    [
+        ("T. S. Eliot", "George Eliot", False),
+        ("E. Bronte", "Charlotte Brontë", False),
+        ("Queen", "Queen Latifah", False),
+        ("James", "James Taylor", False),
+        ("C. Bronte", "Charlotte Brontë", True),
+        ("Herbert", "Herbert, Frank", True),
+        ("Beatles", "The Beatles", True),
+        ("Ursula Le Guin", "Ursula K. Le Guin", True),
+    ],
+)
+def test_creators_agree_only_when_surname_and_initials_do(first, second, expected):
+    assert do_creators_agree(first, second) == do_creators_agree(second, first) == expected
 
 
 def test_identifier_matches_despite_another_title(runtime, match):

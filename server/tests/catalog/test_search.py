@@ -11,7 +11,17 @@ from sayso.core.runtime import Runtime
 from tests.support.catalog import load_rows
 
 OBSCURE_TITLES = [
-    *("The", "Love", "Up", "Godfather", "Matrix Revisited", "Harry", "Potter's Field", "Dune Girl"),
+    *(
+        "The",
+        "Love",
+        "Up",
+        "Godfather",
+        "Matrix Revisited",
+        "Harry",
+        "Potter's Field",
+        "Dune Girl",
+        "Tarantino",
+    ),
     *("L'Avventura Nuova", "Rocky II", "÷", "100% Wolf", "M*A*S*H Bloopers", "Брат"),
 ]
 
@@ -46,6 +56,8 @@ def find_titles():
         ("rocky 2", "Rocky II (1961)"),
         ("godfather 2", "The Godfather Part II (1974)"),
         ("twelve angry men", "12 Angry Men (1957)"),
+        ("dune 2", "Dune: Part Two (2024)"),
+        ("doctor strangelove", "Dr. Strangelove (1964)"),
         ("100% wolf", "100% Wolf (1961)"),
         ("÷", "÷ (1961)"),
     ],
@@ -96,6 +108,10 @@ def test_leading_article_is_optional(find_titles, query, expected):
 )
 def test_words_after_the_title_select_the_entry(find_titles, query, expected):
     assert find_titles(query)[0] == expected
+
+
+def test_misspelled_creator_is_not_hidden_by_a_similar_title(find_titles):
+    assert "Pulp Fiction (1994)" in find_titles("tarantnio")
 
 
 def test_creator_alone_lists_their_works(find_titles):

@@ -14,7 +14,7 @@ from sayso.catalog.terms import (
     build_prefix_terms,
     build_typo_keys,
     list_extra_words,
-    list_number_spellings,
+    list_other_spellings,
 )
 
 _UNRANKED_POPULARITY = 8
@@ -58,7 +58,7 @@ def build_title_rows(entry: Entry) -> Iterator[TitleRow]:
         seen_titles.add(title)
         title_key = build_title_key(title)
         words = title.split()
-        words += [*list_number_spellings(words), *list_extra_words(raw_title), *context_words]
+        words += [*list_other_spellings(words), *list_extra_words(raw_title), *context_words]
         terms = set(scope_terms)
         for word in words:
             terms.update(build_prefix_terms(word[:STEM_LENGTH]))

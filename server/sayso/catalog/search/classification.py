@@ -63,7 +63,7 @@ def _classify_title_match(query: SearchQuery, candidate: Candidate) -> MatchKind
 
 
 def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
-    missing_words = [word for word in query.required_words if f" {word}" not in candidate.words]
+    missing_words = [word for word in query.required_words if not _has_word(candidate, word)]
     if not missing_words and _is_title_with_context(query, candidate):
         has_whole_title = f" {candidate.title} " in f" {query.text} "
         if has_whole_title and not _has_extra_article(query, candidate):
@@ -90,6 +90,13 @@ def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind
     if _is_title_with_unknown_words(query, candidate):
         return MatchKind.TITLE_WITH_UNKNOWN_WORDS
     return None
+
+
+def _has_word(candidate: Candidate, word: str) -> bool:
+    """A word matches as a prefix, except that the "2" of a sequel does not begin a year."""
+    if word.isdigit() and len(word) <= 2:
+        return f" {word} " in f"{candidate.words} " or f" {word}" in f" {candidate.title}"
+    return f" {word}" in candidate.words
 
 
 def _has_extra_article(query: SearchQuery, candidate: Candidate) -> bool:

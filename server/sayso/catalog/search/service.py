@@ -5,7 +5,7 @@ from sayso.catalog.entries import RESULTS_STATEMENT, parse_results
 from sayso.catalog.schemas import CatalogResult
 from sayso.catalog.search.candidates import fetch_direct_candidates, fetch_relaxed_candidates
 from sayso.catalog.search.classification import MatchKind
-from sayso.catalog.search.query import Location, parse_query
+from sayso.catalog.search.query import Location, SearchQuery, parse_query
 from sayso.catalog.search.ranking import Match, rank_matches, select_matches
 from sayso.core.read_pool import ReadPool
 
@@ -21,7 +21,7 @@ async def search_entries(
     if not query.words:
         return []
     matches = select_matches(query, await fetch_direct_candidates(pool, query))
-    if _needs_relaxed_search(matches):
+    if _needs_relaxed_search(query, matches):
         matches += select_matches(query, await fetch_relaxed_candidates(pool, query))
     entry_ids = rank_matches(query, matches)[:RESULT_LIMIT]
     results = parse_results(
@@ -30,8 +30,11 @@ async def search_entries(
     return [results[entry_id] for entry_id in entry_ids if entry_id in results]
 
 
-def _needs_relaxed_search(matches: list[Match]) -> bool:
+def _needs_relaxed_search(query: SearchQuery, matches: list[Match]) -> bool:
     kinds = [match.kind for match in matches]
-    if max(kinds, default=MatchKind.WORDS) >= MatchKind.MISSPELLED_TITLE:
-        return False
-    return sum(kind >= MatchKind.WORDS for kind in kinds) < _MIN_WORD_MATCHES
+    best_kind = max(kinds, default=MatchKind.WORDS)
+    if best_kind is MatchKind.MISSPELLED_TITLE:
+        # One word, such as "tolkein", may as well misspell a creator or a longer title.
+        return len(query.words) == 1
+    word_match_count = sum(kind >= MatchKind.WORDS for kind in kinds)
+    return best_kind < MatchKind.MISSPELLED_TITLE and word_match_count < _MIN_WORD_MATCHES
