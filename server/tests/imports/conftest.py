@@ -13,3 +13,8 @@ def import_file(run_jobs):
         return get_job(account, job_id)
 
     return run
+
+
+@pytest.fixture
+def subscriber(create_account):
+    return create_account(is_premium=True)

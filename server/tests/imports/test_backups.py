@@ -67,11 +67,6 @@ def collections():
     }
 
 
-@pytest.fixture
-def subscriber(create_account):
-    return create_account(is_premium=True)
-
-
 def test_every_field_of_every_record_is_restored(subscriber, import_file, collections):
     job = import_file(subscriber, serialize_backup(**collections), "sayso.json")
 

@@ -35,6 +35,12 @@ FIELDS = ("title", "year", "creator", "recommender", "reason", "note", "link", "
             {"title": "Heat", "year": 1995, "recommender": "Sam", "reason": "see it big"},
         ),
         ("Heat - the best shootout", {"title": "Heat", "note": "the best shootout"}),
+        ("Heat ✅", {"title": "Heat", "is_done": True}),
+        ("Heat (watched)", {"title": "Heat", "is_done": True}),
+        ("Dark (2017–2020)", {"title": "Dark", "year": 2017}),
+        ("Heat (1995, from Sam)", {"title": "Heat", "year": 1995, "recommender": "Sam"}),
+        ("Heat (Michael Mann, 1995)", {"title": "Heat", "year": 1995, "note": "Michael Mann"}),
+        ("- [[Heat (film)|Heat]]", {"title": "Heat"}),
         ("Heat (too long)", {"title": "Heat", "note": "too long"}),
     ],
 )
@@ -63,6 +69,7 @@ def test_line_is_split_into_fields(line, expected):
         "Book Club",
         "The Truman Show",
         "[REC]",
+        "Argentina, 1985",
     ],
 )
 def test_title_is_not_split(title):
@@ -104,3 +111,53 @@ def test_file_name_suggests_the_category():
 
 def test_rules_and_empty_bullets_are_not_rows():
     assert parse_titles("- Heat\n---\n- \n- [ ]\n- Alien", "notes.md") == ["Heat", "Alien"]
+
+
+@pytest.mark.parametrize(
+    "heading", ["Books I want to read", "Books for the summer", "Book recs", "Novels in French"]
+)
+def test_unmarked_heading_after_a_blank_line_sets_the_category(heading):
+    rows = parse_rows(f"TV\nDark\n\n{heading}\nEmma", "notes.txt")
+
+    assert [(row.title, row.category) for row in rows] == [("Dark", "tv"), ("Emma", "book")]
+
+
+@pytest.mark.parametrize("title", ["Our Song", "My Place", "Places in the Heart"])
+def test_title_with_a_category_word_is_not_a_heading(title):
+    assert parse_titles(f"Alien\n\n{title}\nHeat", "notes.txt") == ["Alien", title, "Heat"]
+
+
+def test_first_line_without_a_category_can_name_the_list():
+    assert parse_titles("Stuff to watch 🍿\n\nHeat\nAlien", "notes.txt") == ["Heat", "Alien"]
+
+
+def test_subheading_inherits_from_its_heading():
+    rows = parse_rows("# Watched\n## 2023\nHeat\n# From Sam\n## Horror\nAlien", "notes.md")
+
+    assert [(row.is_done, row.recommender) for row in rows] == [(True, None), (False, "Sam")]
+
+
+def test_attribution_below_a_title_belongs_to_it():
+    rows = parse_rows("Dune\n- from Sam\nHeat", "notes.txt")
+
+    assert [(row.title, row.recommender) for row in rows] == [("Dune", "Sam"), ("Heat", None)]
+
+
+def test_indented_remark_and_link_belong_to_the_entry_above():
+    [row] = parse_rows("- Heat\n  - see it on film\n  - https://example.com/a", "notes.md")
+
+    assert (row.title, row.note, row.link) == ("Heat", "see it on film", "https://example.com/a")
+
+
+def test_indented_titles_are_entries():
+    assert parse_titles("- Alien\n  - Aliens", "notes.md") == ["Alien", "Aliens"]
+
+
+def test_front_matter_comments_and_images_are_not_rows():
+    content = "---\ntags: [film]\n---\n- Heat\n<!-- sorted -->\n![poster](a.jpg)\n- Alien"
+
+    assert parse_titles(content, "notes.md") == ["Heat", "Alien"]
+
+
+def test_list_between_rules_is_not_front_matter():
+    assert parse_titles("---\nDune: Part Two\nHeat\n---", "notes.md") == ["Dune: Part Two", "Heat"]

@@ -237,3 +237,62 @@ def test_notion_archive_reads_the_complete_copy_of_a_database():
     assert [(row.title, row.category, row.is_done) for row in parsed.rows] == [
         ("Emma", "book", True)
     ]
+
+
+@pytest.mark.parametrize(
+    ("title_type", "expected"),
+    [("Serie de TV", "tv"), ("Mini-série télévisée", "tv"), ("Fernsehserie", "tv")],
+)
+def test_imdb_series_type_can_be_translated(title_type, expected):
+    [row] = parse_rows(f"Const,Title,Title Type\ntt0000001,Dark,{title_type}\n")
+
+    assert row.category == expected
+
+
+def test_letterboxd_list_is_not_finished_because_of_its_name():
+    content = "Position,Name,Year,URL,Description\n1,Ran,1985,https://boxd.it/a,\n"
+
+    assert parse_rows(content, "never-watched.csv")[0].is_done is False
+
+
+@pytest.mark.parametrize(
+    ("attributes", "expected"),
+    [
+        ('text="example.com/feed?auth=secret"', ""),
+        ('text="Bonus (https://example.com/feed?auth=secret)"', ""),
+        ('text="https://example.com/feed?auth=secret" title="Bonus"', "Bonus"),
+    ],
+)
+def test_feed_url_never_becomes_the_title(attributes, expected):
+    outline = f'<outline {attributes} xmlUrl="https://example.com/feed?auth=secret"/>'
+
+    assert parse_rows(f"<opml>{outline}</opml>", "feeds.opml")[0].title == expected
+
+
+def test_netflix_account_data_merges_episodes_and_fails_trailers():
+    rows = parse_rows(
+        "Profile Name,Start Time,Title,Supplemental Video Type\n"
+        "Sam,2020-01-02 20:00:00,Dark: Season 1: Secrets (Episode 1),\n"
+        "Sam,2020-01-03 20:00:00,Roma (Trailer),TRAILER\n"
+    )
+
+    assert (rows[0].title, rows[0].category) == ("Dark", "tv")
+    assert rows[1].failure == "unsupported_type"
+
+
+def test_netflix_seasons_with_names_are_one_show():
+    rows = parse_rows(
+        "Title,Date\n"
+        "Harbor: The Ninth Year: Low Tide,1/14/23\n"
+        "Harbor: The Tenth Year: High Tide,1/15/23\n"
+        "Harbor: Lost Tapes: Fog,1/16/23\n"
+    )
+
+    assert {(row.title, row.category) for row in rows} == {("Harbor", "tv")}
+
+
+def test_netflix_titles_with_one_prefix_watched_months_apart_are_movies():
+    titles = ["Comic: First Set", "Comic: Second Set", "Comic: Third Set"]
+    lines = [f"{title},{month}/14/23\n" for title, month in zip(titles, (1, 5, 9), strict=True)]
+
+    assert parse_titles("Title,Date\n" + "".join(lines)) == titles

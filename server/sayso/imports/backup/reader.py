@@ -1,6 +1,5 @@
 """Reads and validates a backup. Its records have the fields of the sync API."""
 
-import re
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -8,7 +7,11 @@ from uuid import UUID
 from pydantic import JsonValue, TypeAdapter
 from pydantic.alias_generators import to_camel
 
-from sayso.imports.errors import MalformedBackupError, UnsupportedBackupVersionError
+from sayso.imports.errors import (
+    MalformedBackupError,
+    UnknownEncodingError,
+    UnsupportedBackupVersionError,
+)
 from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.json_values import get_text, get_value
 from sayso.sync import field_schemas
@@ -17,7 +20,6 @@ from sayso.sync.schemas import EntityName
 
 BACKUP_VERSION = 1
 
-_MARKER = re.compile(rb'"format"\s*:\s*"sayso"')
 _FIELD_ADAPTERS: dict[EntityName, TypeAdapter[Any]] = {
     "item": TypeAdapter(field_schemas.ItemFields),
     "season": TypeAdapter(field_schemas.SeasonFields),
@@ -41,12 +43,12 @@ Backup = dict[EntityName, list[BackupRecord | None]]
 
 
 def is_backup(document: Document) -> bool:
-    # Removing NUL bytes lets the marker match in UTF-16 too.
-    has_marker = _MARKER.search(document.data.replace(b"\0", b"")) is not None
-    is_object = (
-        has_marker and document.data[:16].lstrip(b"\xef\xbb\xbf\xff\xfe\0 \t\r\n")[:1] == b"{"
-    )
-    return is_object and get_text(document.json, "format") == "sayso"
+    try:
+        is_candidate = document.is_json and '"sayso"' in document.text
+    except UnknownEncodingError:
+        # Binary content, such as a ZIP file.
+        return False
+    return is_candidate and get_text(document.json, "format") == "sayso"
 
 
 def read_backup(document: Document) -> Backup:

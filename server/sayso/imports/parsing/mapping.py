@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sayso.imports.errors import UnknownColumnError
+from sayso.imports.limits import MAX_COLUMN_NAME_LENGTH
 from sayso.imports.parsing.dates import infer_date_order, parse_date
 from sayso.imports.parsing.delimited import Record
 from sayso.imports.parsing.document import Document
@@ -19,8 +20,10 @@ from sayso.imports.parsing.types import (
     Source,
 )
 from sayso.imports.parsing.values import (
+    find_category,
     is_finished_status,
     is_null,
+    is_pending_status,
     join_paragraphs,
     parse_category,
     parse_link,
@@ -106,10 +109,11 @@ class TableFormat:
                 row.warning = "date_unreadable"
             return date
 
+        category = get_value("category")[:MAX_COLUMN_NAME_LENGTH]
         row = ImportRow(
             number=number,
             title=values.get("title", ""),
-            category=self.category or parse_category(get_value("category")),
+            category=self.category or parse_category(category) or find_category(category),
             creator=get_value("creator"),
             year=parse_year(get_value("year")),
             recommender=get_value("recommender"),
@@ -129,7 +133,7 @@ class TableFormat:
         if status:
             row.is_done = status_date is not None or self.is_finished(status)
         else:
-            row.is_done = bool(get_value("doneAt"))
+            row.is_done = bool(get_value("doneAt")) and not is_pending_status(get_value("doneAt"))
         if row.is_done:
             row.done_at = get_date("doneAt") or status_date
         return row

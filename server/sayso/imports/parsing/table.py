@@ -12,6 +12,7 @@ from sayso.imports.limits import MAX_COLUMN_COUNT, MAX_COLUMN_NAME_LENGTH
 from sayso.imports.parsing.delimited import LEADING_RECORD_COUNT, Record
 
 _NON_ALPHANUMERIC = re.compile(r"[\W_]+")
+_MARKDOWN_RULE = re.compile(r"[-:]{2,}")
 
 
 def to_key(label: str) -> str:
@@ -79,6 +80,8 @@ def build_table(records: list[Record], header_index: int | None) -> Table:
     header = records[header_index].cells
     # A repeated header remains where exports were concatenated.
     body = [record for record in records[header_index + 1 :] if record.cells != header]
+    if body and _MARKDOWN_RULE.fullmatch("".join(body[0].cells)):
+        del body[0]
     return Table(name_columns(header), body)
 
 

@@ -13,7 +13,7 @@ def build_word_set(words: str) -> frozenset[str]:
 
 _CATEGORY_WORDS: dict[Category, str] = {
     "movie": "movie movies film films featurefilm documentary documentaries cinema",
-    "tv": "tv tvshow tvshows tvseries show shows series miniseries television anime",
+    "tv": "tv tvshow tvshows tvseries show shows series miniseries docuseries television anime",
     "book": "book books novel novels ebook ebooks audiobook audiobooks reading comic comics manga",
     "music": "music album albums song songs track tracks artist artists band bands",
     "podcast": "podcast podcasts",
@@ -26,6 +26,10 @@ FINISHED_WORDS = build_word_set(
     "done finished complete completed read watched seen listened heard visited been"
 )
 _AFFIRMATIVE_WORDS = build_word_set("yes y true x 1 checked ja oui si sim wahr vrai verdadero")
+_PENDING_KEYS = build_word_set(
+    "no false not notyet never tbd tba todo pending soon later unread unwatched notread notseen"
+    " notwatched notstarted reading watching inprogress dnf"
+)
 _CHECK_MARKS = tuple("✓✔✅☑☒")
 _VERDICT_BY_KEY: dict[str, Verdict] = {
     "loved": "loved",
@@ -57,6 +61,12 @@ def parse_category(value: str) -> Category | None:
     return _CATEGORY_BY_KEY.get(to_key(value))
 
 
+def is_category_name(value: str) -> bool:
+    """Whether `value` names a whole category, as "Movies" and "TV" do and "Movie" does not."""
+    key = to_key(value)
+    return key in _CATEGORY_BY_KEY and (key.endswith("s") or key in ("tv", "music"))
+
+
 def split_words(text: str) -> list[str]:
     return _WORD.findall(text.casefold())
 
@@ -69,7 +79,17 @@ def find_category(text: str) -> Category | None:
 
 def is_finished_status(value: str) -> bool:
     key = to_key(value).removeprefix("already")
-    return key in FINISHED_WORDS or key in _AFFIRMATIVE_WORDS or value.startswith(_CHECK_MARKS)
+    return (
+        key in FINISHED_WORDS
+        or key in _AFFIRMATIVE_WORDS
+        or parse_verdict(value) in ("loved", "liked")
+        or split_words(value)[:1] == ["yes"]
+        or value.startswith(_CHECK_MARKS)
+    )
+
+
+def is_pending_status(value: str) -> bool:
+    return to_key(value) in _PENDING_KEYS
 
 
 def parse_verdict(value: str) -> Verdict | None:

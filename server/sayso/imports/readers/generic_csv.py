@@ -8,7 +8,7 @@ from sayso.imports.parsing.delimited import LEADING_RECORD_COUNT, Record
 from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.table import Table, build_table, get_keys
 from sayso.imports.parsing.types import ImportOptions, ParsedFile
-from sayso.imports.parsing.values import find_category, parse_category
+from sayso.imports.parsing.values import find_category, is_category_name, parse_category
 from sayso.imports.readers.generic_columns import FIELD_BY_KEY, GENERIC
 
 _NOTION_FILE_STEM = re.compile(r" [0-9a-f]{32}(?:_all)?$")
@@ -26,6 +26,8 @@ def matches_notion(document: Document) -> bool:
 
 
 def read(document: Document, options: ImportOptions) -> ParsedFile:
+    if document.records and _is_category_header(document.records[0]):
+        return read_table(_unpivot_categories(document.records), document, options)
     header_index = _find_header(document.records)
     table = build_table(document.records, header_index)
     if header_index is None:
@@ -42,6 +44,24 @@ def read_table(table: Table, document: Document, options: ImportOptions) -> Pars
         title_column = parsed.mapping.get("title", "")
         parsed.default_category = parse_category(title_column) or find_category(document.stem)
     return parsed
+
+
+def _is_category_header(record: Record) -> bool:
+    """Whether each column is a list of its own, as under "Movies,Books,TV"."""
+    names = [cell for cell in record.cells if cell]
+    return len(set(map(parse_category, names))) > 1 and all(map(is_category_name, names))
+
+
+def _unpivot_categories(records: list[Record]) -> Table:
+    """Return one record per filled cell, with its column's name as the category."""
+    header, *body = records
+    cell_records = [
+        Record(number, [title, category])
+        for number, cells in body
+        for title, category in zip(cells, header.cells, strict=False)
+        if title and category
+    ]
+    return Table(["Title", "Category"], cell_records)
 
 
 def _get_fields(record: Record) -> set[str]:

@@ -8,11 +8,11 @@ from sayso.imports.errors import NoListFoundError
 from sayso.imports.limits import MAX_COLUMN_COUNT, MAX_COLUMN_NAME_LENGTH
 from sayso.imports.parsing.delimited import Record
 from sayso.imports.parsing.document import Document
-from sayso.imports.parsing.json_values import get_entries, get_text
+from sayso.imports.parsing.json_values import get_text
 from sayso.imports.parsing.rows import check_row_count
 from sayso.imports.parsing.table import Table, name_columns, to_key
 from sayso.imports.parsing.types import ImportOptions, ParsedFile
-from sayso.imports.parsing.values import parse_category
+from sayso.imports.parsing.values import FINISHED_WORDS, parse_category
 from sayso.imports.readers import generic_csv
 
 _MAX_LIST_DEPTH = 3
@@ -41,13 +41,23 @@ def _collect_entries(root: JsonValue) -> list[dict[str, str]]:
     if not arrays:
         raise NoListFoundError("The JSON file contains no list of titles.")
 
-    # {"movies": [...], "books": [...]} has one array per category.
-    categorized = [(key, array) for key, array in arrays if parse_category(key)]
-    if not categorized:
-        _, array = max(arrays, key=lambda pair: (to_key(pair[0]) in _LIST_KEYS, len(pair[1])))
-        return [_flatten(entry) for entry in get_entries(array)]
-    check_row_count(sum(len(array) for _, array in categorized))
-    return [{"category": key, **_flatten(entry)} for key, array in categorized for entry in array]
+    # Entries can be grouped by category or by state: {"movies": [...], "watched": [...]}.
+    lists = [(key, array) for key, array in arrays if parse_category(key) or _has_titles(array)]
+    if not lists:
+        lists = [max(arrays, key=lambda pair: (to_key(pair[0]) in _LIST_KEYS, len(pair[1])))]
+    check_row_count(sum(len(array) for _, array in lists))
+    return [_build_group_cells(key) | _flatten(entry) for key, array in lists for entry in array]
+
+
+def _has_titles(array: list[JsonValue]) -> bool:
+    return isinstance(array[0], dict) and "title" in map(to_key, array[0])
+
+
+def _build_group_cells(key: str) -> dict[str, str]:
+    """Return the cells that an array's key gives to each of its entries."""
+    if parse_category(key):
+        return {"category": key}
+    return {"status": key} if to_key(key) in FINISHED_WORDS else {}
 
 
 def _find_arrays(value: JsonValue, key: str, depth: int) -> Iterator[tuple[str, list[JsonValue]]]:

@@ -6,24 +6,29 @@ from sayso.imports.parsing.types import ImportRow
 from sayso.imports.parsing.values import build_word_set, find_imdb_id, is_finished_status
 from sayso.library.types import Category
 
+# The first fragment that a title type contains decides. Fragments also cover translated types.
 # An episode stays an item of its own: unlike in a viewing history, the user chose that episode.
-_CATEGORY_BY_TYPE: dict[str, Category] = {
-    "tvseries": "tv",
-    "tvminiseries": "tv",
-    "miniseries": "tv",
-    "tvepisode": "tv",
-    "podcastseries": "podcast",
-    "podcastepisode": "podcast",
+_CATEGORY_BY_FRAGMENT: dict[str, Category] = {
+    "podcast": "podcast",
     "musicvideo": "music",
+    "serie": "tv",
+    "episod": "tv",
 }
 _MOVIE_TYPES = build_word_set(
     "movie featurefilm documentary short shortfilm video tvmovie tvshort tvspecial"
 )
 
 
+def _parse_title_type(title_type: str) -> Category | None:
+    for fragment, category in _CATEGORY_BY_FRAGMENT.items():
+        if fragment in title_type:
+            return category
+    return "movie" if title_type in _MOVIE_TYPES else None
+
+
 def _refine_row(row: ImportRow, cells: Cells) -> None:
     title_type = to_key(cells.get("titletype"))
-    row.category = "movie" if title_type in _MOVIE_TYPES else _CATEGORY_BY_TYPE.get(title_type)
+    row.category = _parse_title_type(title_type)
     if title_type == "videogame":
         row.failure = "unsupported_type"
     row.added_at = row.added_at or row.done_at

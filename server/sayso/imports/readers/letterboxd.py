@@ -6,7 +6,7 @@ from sayso.imports.parsing.document import Document
 from sayso.imports.parsing.mapping import TableFormat
 from sayso.imports.parsing.table import Cells, find_header
 from sayso.imports.parsing.types import ImportOptions, ImportRow, ParsedFile
-from sayso.imports.parsing.values import strip_html
+from sayso.imports.parsing.values import split_words, strip_html
 
 
 def _refine_row(row: ImportRow, cells: Cells) -> None:
@@ -42,7 +42,7 @@ def read(document: Document, options: ImportOptions) -> ParsedFile:
     is_log = find_header(document.leading_records, ("letterboxduri", "rating")) is not None
     if not is_log:
         # watched.csv and watchlist.csv have the same header, so the preview offers the choice.
-        is_named_watched = "watched" in document.stem
+        is_named_watched = _FILMS.matches(document) and "watched" in split_words(document.stem)
         parsed.is_finished = (
             is_named_watched if options.is_finished is None else options.is_finished
         )

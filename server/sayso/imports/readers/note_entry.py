@@ -4,20 +4,26 @@ import re
 from datetime import UTC, datetime
 
 from sayso.imports.parsing.types import ImportRow, TitleReading
-from sayso.imports.parsing.values import join_paragraphs, parse_category
+from sayso.imports.parsing.values import FINISHED_WORDS, join_paragraphs, parse_category
 from sayso.library.types import Category
 
 _MARKDOWN_LINK = re.compile(r"\[([^\[\]]++)\]\((https?://(?:[^\s()]|\([^\s()]*+\))++)\)")
+_WIKI_LINK = re.compile(r"\[\[(?:[^\[\]|]*+\|)?([^\[\]]++)\]\]")
 _BARE_LINK = re.compile(r"[<(]?(https?://(?:[^\s()<>]|\([^\s()]*+\))++)[>)]?")
 _EMPHASIS = re.compile(r"(?<![\w*])(\*\*|__|\*|_|~~)(?=\S)([^*_~]++)\1(?![\w*])")
 _DASH = re.compile(r" (?:--?|–|—) ")
 _PARENTHESES = re.compile(r" [(\[] ?([^()\[\]]++)[)\]]")
 _YEAR = re.compile(r"(?:1[5-9]|20)\d\d")
+# The end of a show's run: "2017-2020", "2017-".
+_RANGE_END = re.compile(r"(?<=^\d{4}) ?[-–] ?(?:\d\d|\d{4})?(?=,|$)")
+_TRAILING_CHECK_MARK = re.compile(r" ?[✓✔✅☑]\ufe0f?$")
 _RECOMMENDER = re.compile(
     r"(?:from|via|(?:rec|rec'd|recd|recommended|suggested) (?:by|from)):? ([^:,;]++)[:,;]? ?(.*)",
     re.IGNORECASE,
 )
-_INLINE_RECOMMENDER = re.compile(r",? (?=(?:recommended|suggested) by )|, (?=from )")
+_INLINE_RECOMMENDER = re.compile(
+    r"(?:,? (?=(?:recommended|suggested) by )|, (?=from ))(?![^()]*+\))"
+)
 _QUOTED = re.compile(r'["“]([^"“”]++)["”]')
 _PRONOUNS = frozenset(["me", "you", "us", "him", "her", "them", "myself"])
 _MAX_NAME_WORD_COUNT = 5
@@ -27,20 +33,28 @@ _MAX_YEARS_AHEAD = 10
 
 def parse_entry(number: int, text: str, list_category: Category | None) -> ImportRow:
     """Parse `text`. Whatever might belong to the title stays in it."""
-    row = ImportRow(number, title="", is_done=text.startswith("~~"))
-    text = _EMPHASIS.sub(r"\2", _extract_links(row, text))
+    text, check_mark_count = _TRAILING_CHECK_MARK.subn("", text)
+    row = ImportRow(number, title="", is_done=text.startswith("~~") or check_mark_count > 0)
+    text = _EMPHASIS.sub(r"\2", _extract_links(row, _WIKI_LINK.sub(r"\1", text)))
     text = _INLINE_RECOMMENDER.sub(" - ", text, count=1)
     text = _extract_remarks(row, text)
     text = _PARENTHESES.sub(
         lambda match: _extract_parentheses(row, match), text, count=_MAX_SEGMENT_COUNT
     )
     row.title = text.strip(" -–—:,") or row.link or text
+    if row.note and row.note.casefold() in FINISHED_WORDS:
+        row.is_done, row.note = True, None
     _extract_creator(row, row.category or list_category)
     if quoted := _QUOTED.fullmatch(row.title):
         row.title = quoted[1]
     if row.recommender and row.note and not row.reason:
         row.reason, row.note = row.note, None
     return row
+
+
+def is_attribution(text: str) -> bool:
+    """Whether `text` only names a recommender. "From Hell" is capitalized, and is a title."""
+    return text[:1].islower() and _RECOMMENDER.fullmatch(text) is not None and not text.islower()
 
 
 def _extract_links(row: ImportRow, text: str) -> str:
@@ -75,15 +89,20 @@ def _extract_remarks(row: ImportRow, text: str) -> str:
 def _extract_parentheses(row: ImportRow, match: re.Match[str]) -> str:
     """Return what remains in the title of one parenthesized group."""
     content = match[1].strip()
-    if _is_year(content):
-        row.year = int(content)
-    elif category := parse_category(content):
+    parts = _RANGE_END.sub("", content).split(", ")
+    year = next(filter(_is_year, parts), None)
+    if year:
+        row.year = int(year)
+        content = ", ".join(part for part in parts if part != year)
+    if not content:
+        return ""
+    if category := parse_category(content):
         row.category = category
     elif content.startswith("by "):
         row.creator = content.removeprefix("by ")
     elif _extract_recommender(row, content):
         pass
-    elif content[:1].islower():
+    elif year or content[:1].islower():
         row.note = join_paragraphs(content, row.note)
     else:
         return match[0]

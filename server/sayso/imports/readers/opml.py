@@ -53,8 +53,9 @@ def _read_podcast(number: int, feed_url: str, attributes: dict[str, str]) -> Imp
     # A feed URL can hold a private token, so only its hash leaves this function.
     bare_url = re.sub(r"^\w+://", "", feed_url).rstrip("/")
     guid = str(uuid.uuid5(_PODCAST_GUID_NAMESPACE, bare_url))
-    title = attributes.get("text") or attributes.get("title", "")
-    row = ImportRow(number, "" if title == feed_url else title, "podcast")
+    names = (attributes.get("text"), attributes.get("title"))
+    title = next((name for name in names if name and bare_url not in name), "")
+    row = ImportRow(number, title, "podcast")
     row.source_id = f"podcast:{guid}"
     row.identifiers["podcastGuid"] = guid
     if re.fullmatch(r"[0-9]{1,12}", apple_id := attributes.get("applepodcastsid", "")):
