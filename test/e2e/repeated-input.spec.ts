@@ -12,6 +12,22 @@ test('pressing Return twice creates one ranked list', async ({ createUser, openA
   await expect(getButton(page, 'Best, 0 items')).toHaveCount(1);
 });
 
+test('a second tap reaches no control while a sheet closes', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ isPremium: true }));
+  await openTab(page, 'Lists');
+  await getButton(page, 'New goal').click();
+  const submitButton = getButton(page, 'Set goal');
+  await submitButton.click({ trial: true });
+  const isControlHit = await submitButton.evaluate(async (button: HTMLElement) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    button.click();
+    while (!button.closest('[aria-hidden="true"]')) await new Promise(requestAnimationFrame);
+    const target = document.elementFromPoint(x + width / 2, y + height / 2);
+    return Boolean(target?.closest('[role="button"], [role="tab"]'));
+  });
+  expect(isControlHit).toBe(false);
+});
+
 test('a double tap on Dismiss hides one entry', async ({ alex, blake, openApp }) => {
   for (const title of ['Heat', 'Alien']) {
     await sendThroughApi(alex, blake, { payload: { category: 'movie', title } });

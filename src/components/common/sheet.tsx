@@ -3,12 +3,13 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackground } from '@/components/common/sheet-background';
 import { SheetHandle } from '@/components/common/sheet-handle';
+import { TouchBlocker } from '@/components/common/touch-blocker';
 import { CurrentSheetContext } from '@/contexts/sheet-context';
 import { useBackButton } from '@/hooks/use-back-button';
 import { GUTTER } from '@/lib/theme';
@@ -30,12 +31,18 @@ export function Sheet({ children, isClosing, isCovered, onCloseStart, onCloseEnd
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const [isOpening, setIsOpening] = useState(true);
   const currentSheet = useMemo(
     () => ({ closeSheet: onCloseStart, isClosing }),
     [onCloseStart, isClosing],
   );
 
   useBackButton(onCloseStart, !isClosing);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!isClosing) return;
@@ -68,7 +75,7 @@ export function Sheet({ children, isClosing, isCovered, onCloseStart, onCloseEnd
       aria-modal
       aria-hidden={isClosing || isCovered}
       onAccessibilityEscape={onCloseStart}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? 'none' : 'auto' }]}
+      style={StyleSheet.absoluteFill}
     >
       <BottomSheet
         ref={sheetRef}
@@ -91,6 +98,8 @@ export function Sheet({ children, isClosing, isCovered, onCloseStart, onCloseEnd
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {/* The second tap of a double tap would hit whichever control has moved under the finger. */}
+      {(isOpening || isClosing) && <TouchBlocker />}
     </View>
   );
 }
