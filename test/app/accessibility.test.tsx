@@ -40,10 +40,10 @@ it('hides a sheet from screen readers while another sheet covers it', async () =
   expect(screen.queryByRole('heading', { name: 'New goal' })).not.toBeOnTheScreen();
 });
 
-it('gives the notifications switch a label that the native view receives', async () => {
+it('labels the notifications switch', async () => {
   await renderLibrary([]);
   await pressTab('Settings');
-  expect(await screen.findByLabelText('Notifications')).toHaveProp('accessibilityLabel');
+  expect(await screen.findByRole('switch')).toHaveAccessibleName(/^Notifications/);
 });
 
 it('marks the selected day of the calendar as checked', async () => {

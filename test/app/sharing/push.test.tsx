@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pressTab, renderApp } from '@test/support/render-app';
 import { createSharingEnvironment, type SharingEnvironment } from '@test/support/sharing';
@@ -13,10 +13,8 @@ beforeEach(() => {
 
 async function toggleNotifications(isEnabled: boolean) {
   await pressTab('Settings');
-  await fireEvent(
-    await screen.findByRole('switch', { name: 'Notifications' }),
-    'valueChange',
-    isEnabled,
+  await userEvent.press(
+    await screen.findByRole('switch', { name: /^Notifications/, checked: !isEnabled }),
   );
 }
 
@@ -48,7 +46,7 @@ test('a denied permission is explained and leaves the switch off', async () => {
   await renderApp(environment);
   await toggleNotifications(true);
   expect(await screen.findByText(/Blocked in your phone’s settings/)).toBeVisible();
-  expect(screen.getByRole('switch', { name: 'Notifications' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: /^Notifications/ })).not.toBeChecked();
 });
 
 test('a message in the foreground refreshes the badge', async () => {
