@@ -66,6 +66,7 @@ export function useItemActions(item: Item) {
     choosePhoto,
     deleteItem,
     editItem: () => navigation.navigate('EditItem', { itemId: item.id }),
+    editNote: () => navigation.navigate('EditItem', { itemId: item.id, focusesNote: true }),
     findDetails: () => navigation.navigate('FindDetails', { itemId: item.id }),
     removePhoto: () =>
       applyUndoableEdits([updateRecord('item', item.id, { photoId: null })], t('photo.removed')),

@@ -15,7 +15,7 @@ export function EditItemScreen({ route }: ScreenProps<'EditItem'>) {
   return (
     <Screen>
       <ScreenHeader title={t('common:actions.edit')} left={<BackButton />} />
-      <ItemForm item={item} />
+      <ItemForm item={item} focusesNote={route.params.focusesNote} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export type StackParams = {
     { text?: string; category?: Category; folderId?: string; personId?: string } | undefined;
   FindDetails: { itemId: string };
   ItemDetail: { itemId: string };
-  EditItem: { itemId: string };
+  EditItem: { itemId: string; focusesNote?: boolean };
   Person: { personId: string };
   Import: { jobId?: string } | undefined;
   ImportReview: { jobId: string };

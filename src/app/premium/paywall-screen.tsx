@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/common/back-button';
 import { Screen } from '@/components/common/screen';
+import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenScrollView } from '@/components/common/screen-scroll-view';
 import { CoverFan } from '@/components/cover/cover-fan';
 import { PurchasePanel } from '@/components/premium/purchase-panel';
@@ -12,7 +13,6 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { usePaywall } from '@/contexts/paywall-context';
 import { useIsPremium, useUser } from '@/contexts/session-context';
-import { cn } from '@/lib/cn';
 import { formatDate } from '@/lib/format';
 
 const COVERS = [
@@ -31,19 +31,26 @@ export function PaywallScreen() {
   const isPremium = useIsPremium();
   const { completePaywall } = usePaywall();
   const hasCovers = useWindowDimensions().height >= MIN_COVERS_WINDOW_HEIGHT;
+  const closeButton = <BackButton kind="close" />;
 
   return (
     <Screen>
       <View className="flex-1">
-        <View className="absolute left-4 top-2 z-10">
-          <BackButton kind="close" />
-        </View>
+        {hasCovers ? (
+          <View className="absolute left-4 top-2 z-10">{closeButton}</View>
+        ) : (
+          <ScreenHeader title={t('paywall.title')} left={closeButton} />
+        )}
         <ScreenScrollView>
-          <View className={cn('items-center gap-0.5', hasCovers ? 'pt-6' : 'pt-1')}>
-            {hasCovers && <CoverFan covers={COVERS} coverWidth={72} />}
-            <Text role="heading" variant="title" className="pt-2 text-center">
-              {t('paywall.title')}
-            </Text>
+          <View className="gap-0.5">
+            {hasCovers && (
+              <View className="items-center gap-2.5 pt-6">
+                <CoverFan covers={COVERS} coverWidth={72} />
+                <Text role="heading" variant="title" className="text-center">
+                  {t('paywall.title')}
+                </Text>
+              </View>
+            )}
             <Text className="text-center text-muted-foreground">
               {isPremium && premiumUntil
                 ? t('paywall.activeUntil', { date: formatDate(premiumUntil) })

@@ -22,7 +22,7 @@ export function ScreenHeader({ title, left, right }: ScreenHeaderProps) {
         variant={isLong ? 'section' : 'header'}
         numberOfLines={isLong ? 2 : 1}
         maxFontSizeMultiplier={1.4}
-        className="flex-1 text-center"
+        className="min-w-0 flex-1 text-center"
       >
         {title}
       </Text>

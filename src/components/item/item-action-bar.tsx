@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
 import Play from 'lucide-react-native/icons/play';
 import Send from 'lucide-react-native/icons/send';
@@ -8,6 +9,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { useIsPremium } from '@/contexts/session-context';
+import { isItemLocked } from '@/domain/entitlements';
 import type { Item } from '@/domain/records';
 import { useCheckOff } from '@/hooks/use-check-off';
 import { useEditGuard } from '@/hooks/use-edit-guard';
@@ -21,6 +24,8 @@ export function ItemActionBar({ item }: { item: Item }) {
   const sendItem = useSendItem();
   const guardEdit = useEditGuard(item);
   const isDone = item.status === 'done';
+  const isLocked = isItemLocked(item, useIsPremium());
+  const statusIcon = isDone ? CircleCheck : Check;
   const { trailerUrl } = item;
 
   return (
@@ -30,7 +35,7 @@ export function ItemActionBar({ item }: { item: Item }) {
         aria-checked={isDone}
         className="grow-[100]"
         variant={isDone ? 'success' : 'primary'}
-        icon={isDone ? CircleCheck : Check}
+        icon={isLocked ? Lock : statusIcon}
         label={t(isDone ? `common:doneState.${item.category}` : `common:markDone.${item.category}`)}
         onPress={guardEdit(() => checkItem(item, !isDone))}
       />

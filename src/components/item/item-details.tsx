@@ -25,7 +25,7 @@ import { VERDICT_ICONS } from '@/lib/verdict-icons';
 export function ItemDetails({ item }: { item: Item }) {
   const { t } = useTranslation(['item', 'common']);
   const { showSheet } = useSheets();
-  const { chooseFolder, editItem } = useItemActions(item);
+  const { chooseFolder, editNote } = useItemActions(item);
   const { openLink } = useItemLinks();
   const guardEdit = useEditGuard(item);
   const folder = useLibrary((library) => library.folders.get(getItemFolderId(library, item)));
@@ -35,7 +35,7 @@ export function ItemDetails({ item }: { item: Item }) {
   return (
     <RowGroup>
       {!item.note && (
-        <ListRow icon={NotebookPen} title={t('note.add')} onPress={guardEdit(editItem)} />
+        <ListRow icon={NotebookPen} title={t('note.add')} onPress={guardEdit(editNote)} />
       )}
       {isDone && (
         <ListRow

@@ -20,7 +20,7 @@ import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
 import { CATEGORY_ICONS } from '@/lib/category-icons';
 import { createItemSchema } from '@/schemas/item';
 
-export function ItemForm({ item }: { item: Item }) {
+export function ItemForm({ item, focusesNote }: { item: Item; focusesNote?: boolean }) {
   const { t } = useTranslation(['item', 'common']);
   const navigation = useNavigation();
   const isPremium = useIsPremium();
@@ -122,6 +122,7 @@ export function ItemForm({ item }: { item: Item }) {
         name="note"
         label={t('note.label')}
         placeholder={t('form.notePlaceholder')}
+        autoFocus={focusesNote}
         multiline
       />
       <FormField

@@ -23,7 +23,7 @@ import { formatDate, joinMetadata } from '@/lib/format';
 /** The rounded panel that overlaps the hero and holds everything known about the item. */
 export function ItemPanel({ item }: { item: Item }) {
   const { t } = useTranslation('item');
-  const { editItem, findDetails } = useItemActions(item);
+  const { editNote, findDetails } = useItemActions(item);
   const guardEdit = useEditGuard(item);
   const isLocked = isItemLocked(item, useIsPremium());
   const isMatched = Boolean(item.externalId);
@@ -37,7 +37,7 @@ export function ItemPanel({ item }: { item: Item }) {
       {item.note ? (
         <PressableCard
           label={t('note.edit', { note: item.note })}
-          onPress={guardEdit(editItem)}
+          onPress={guardEdit(editNote)}
           className="gap-1.5 p-4"
         >
           <Text variant="label">{t('note.label')}</Text>

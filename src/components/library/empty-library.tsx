@@ -42,7 +42,7 @@ export function EmptyLibrary({ onAdd }: { onAdd: () => void }) {
           onPress={() => navigation.navigate('Import')}
         />
       </EmptyState>
-      <View className="gap-2">
+      <View className="-mt-4 gap-2">
         <Text role="heading" variant="label" className="px-1">
           {t('empty.folders')}
         </Text>

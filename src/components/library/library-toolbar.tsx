@@ -2,13 +2,14 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SearchField } from '@/components/common/search-field';
 import { FilterSheet } from '@/components/library/filter-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useSheets } from '@/contexts/sheet-context';
 import type { LibraryFilter } from '@/domain/library-query';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { usePreference } from '@/hooks/use-preference';
 
 interface LibraryToolbarProps {
@@ -20,8 +21,7 @@ export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps) {
   const { t } = useTranslation('library');
   const { showSheet } = useSheets();
   const [view, setView] = usePreference('libraryView');
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < 350;
+  const isNarrow = useIsNarrow();
   const isFiltered = filter.status !== null || filter.folderId !== null;
 
   return (

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { isFolderLocked } from '@/domain/entitlements';
 import { countItemsByFolder, sortFolders } from '@/domain/folders';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useLibrary } from '@/hooks/use-library';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { getFolderIcon, getFolderName } from '@/lib/folder-display';
@@ -23,7 +23,7 @@ export function FolderGrid() {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const requirePremium = usePremiumGate();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const library = useLibrary((snapshot) => snapshot);
   const itemCounts = useMemo(() => countItemsByFolder(library), [library]);
 
@@ -35,7 +35,7 @@ export function FolderGrid() {
         const label = `${getFolderName(folder)}, ${t('itemCount', { count })}`;
         const openFolder = () => navigation.navigate('Folder', { folderId: folder.id });
         return (
-          <View key={folder.id} className={cn('p-1', hasLargeText ? 'w-full' : 'w-1/2')}>
+          <View key={folder.id} className={cn('p-1', isNarrow ? 'w-full' : 'w-1/2')}>
             <PressableCard
               label={isLocked ? t('lockedLabel', { label }) : label}
               onPress={isLocked && count === 0 ? () => requirePremium(openFolder) : openFolder}

@@ -4,7 +4,7 @@ import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionSheet } from '@/components/common/action-sheet';
 import { LockBadge } from '@/components/common/lock-badge';
@@ -19,14 +19,12 @@ import { deleteRecord } from '@/domain/edits';
 import { getGoalEnd, getGoalProgress } from '@/domain/goals';
 import type { Goal } from '@/domain/records';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useApplyEdits, useLibrary } from '@/hooks/use-library';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { formatDate, formatPercent, joinMetadata } from '@/lib/format';
 
 const STATE_ICONS = { active: Target, reached: Trophy, missed: CalendarX };
-/** In points divided by the font scale. Narrower cards drop the icon in favor of the text. */
-const MIN_ICON_WINDOW_WIDTH = 350;
-
 export function GoalCard({ goal }: { goal: Goal }) {
   const { t } = useTranslation(['premium', 'common']);
   const { showSheet } = useSheets();
@@ -34,7 +32,7 @@ export function GoalCard({ goal }: { goal: Goal }) {
   const requirePremium = usePremiumGate();
   const confirm = useConfirm();
   const applyEdits = useApplyEdits();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { doneCount, fraction, state, daysLeft } = getGoalProgress(
     useLibrary((library) => library.items),
     goal,
@@ -89,7 +87,7 @@ export function GoalCard({ goal }: { goal: Goal }) {
       className="gap-3 p-4"
     >
       <View className="flex-row items-center gap-3">
-        {width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
+        {!isNarrow && (
           <IconTile
             icon={STATE_ICONS[state]}
             color={state === 'missed' ? 'muted-foreground' : 'primary'}

@@ -66,3 +66,9 @@ it('asks before discarding an edit', async () => {
   await pressButton('Keep editing');
   await waitFor(() => expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Big screen'));
 });
+
+it('focuses the note field on "Add a note"', async () => {
+  await openItem();
+  await pressButton('Add a note');
+  expect(await screen.findByLabelText('Your note')).toHaveProp('autoFocus', true);
+});
