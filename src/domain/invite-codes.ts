@@ -18,7 +18,7 @@ export function extractInviteCode(text: string): string {
   return INVITE_LINK_PATTERN.exec(text)?.[1] ?? text;
 }
 
-/** Codes ignore case, spaces and hyphens. */
+/** Codes ignore case, spaces, dashes, and the invisible marks that chat apps add to copied text. */
 export function normalizeInviteCode(text: string): string {
-  return text.replace(/[\s-]/g, '').toUpperCase();
+  return text.replace(/\W/g, '').toUpperCase();
 }

@@ -5,9 +5,12 @@ import {
   normalizeInviteCode,
 } from '@/domain/invite-codes';
 
-test.each(['k7qm4xpd', 'K7QM-4XPD', ' K7QM 4XPD\n'])('%j is normalized to its code', (text) => {
-  expect(normalizeInviteCode(text)).toBe('K7QM4XPD');
-});
+test.each(['k7qm4xpd', 'K7QM-4XPD', ' K7QM 4XPD\n', '\u200eK7QM–4XPD\u200b'])(
+  '%j is normalized to its code',
+  (text) => {
+    expect(normalizeInviteCode(text)).toBe('K7QM4XPD');
+  },
+);
 
 test('a code is shown in two groups', () => {
   expect(formatInviteCode('K7QM4XPD')).toBe('K7QM 4XPD');

@@ -26,8 +26,8 @@ from sayso.sharing.models import InviteCode
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_LENGTH = 8
 INVITE_LIFETIME = timedelta(days=7)
-# Whitespace, the ASCII hyphen, and the dashes that smart punctuation turns it into.
-_SEPARATORS = re.compile(r"[\s\-\u2010-\u2015]")
+# Spaces, any kind of dash, and the invisible marks that chat apps add to copied text.
+_SEPARATORS = re.compile(r"\W")
 
 
 def create_invite(session: Session, user_id: UUID) -> schemas.Invite:

@@ -69,6 +69,31 @@ def test_photo_is_rotated_upright(account):
     assert Image.open(BytesIO(content)).size == (40, 60)
 
 
+def test_photo_with_a_damaged_exif_tag_is_rotated_upright(account):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Gives the text of Make (0x010F, type 2) the tag of XResolution, which must be a number.
+    damaged_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+
+    content = upload_and_download(account, encode_image((40, 60), exif=damaged_exif))
+
+    assert Image.open(BytesIO(content)).size == (60, 40)
+
+
+def test_16_bit_grayscale_photo_keeps_its_brightness(account):
+    output = BytesIO()
+    Image.new("I;16", (40, 60), 128 * 256).save(output, "PNG")
+
+    image = Image.open(BytesIO(upload_and_download(account, output.getvalue())))
+
+    assert image.convert("L").getpixel((0, 0)) == pytest.approx(128, abs=3)
+
+
+def test_image_too_thin_to_resize_is_refused(account):
+    assert get_error(upload(account, encode_image((3000, 1)))) == (422, "invalid_image")
+
+
 def test_metadata_is_removed(account):
     exif = Image.Exif()
     exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSAreaInformation] = b"home address"

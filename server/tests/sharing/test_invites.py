@@ -46,6 +46,10 @@ def test_code_ignores_case_spaces_and_hyphens(sam, priya):
     assert redeem_code(priya, f" {code[:2]}-{code[2:4]} {code[4:6]}–{code[6:]}\n").is_success
 
 
+def test_code_ignores_the_invisible_marks_of_pasted_text(sam, priya):
+    assert redeem_code(priya, f"\u200e{create_invite_code(sam)}\u200b").is_success
+
+
 def test_own_code_is_refused(sam):
     assert get_error(redeem_code(sam, create_invite_code(sam))) == (400, "own_invite_code")
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sayso.imports.backup.reader import BackupRecord
 from sayso.library.models import Person, SyncedRecord
+from sayso.library.people import build_name_key
 from sayso.library.writer import LibraryWriter
 
 
@@ -32,11 +33,11 @@ def restore_people(library: LibraryWriter, people: Sequence[BackupRecord]) -> di
     backup_ids = {person.id for person in people}
     saved_people = library.find(Person)
     saved_ids = {person.id for person in saved_people}
-    id_by_name = {p.name.casefold(): p.id for p in saved_people if p.id not in backup_ids}
+    id_by_name = {build_name_key(p.name): p.id for p in saved_people if p.id not in backup_ids}
     person_ids = {
         person.id: person.id
         if person.id in saved_ids
-        else id_by_name.get(person.values["name"].casefold(), person.id)
+        else id_by_name.get(build_name_key(person.values["name"]), person.id)
         for person in people
     }
     # A connection needs the other user's consent, so a file cannot restore the link to one.
