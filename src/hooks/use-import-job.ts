@@ -76,6 +76,8 @@ export function useUndoImport(jobId: string) {
   const api = useApi();
   const syncNow = useSyncNow();
   return useJobMutation(jobId, async () => {
+    // The server keeps the edited items, so it must have the queued edits first.
+    await syncNow();
     const job = await undoImport(api, jobId);
     await syncNow();
     return job;

@@ -66,6 +66,10 @@ def normalize_text(text: str) -> str:
     )
 
 
+def has_apostrophe(text: str) -> bool:
+    return _APOSTROPHES.search(text) is not None
+
+
 def strip_article(normalized_title: str) -> str:
     """Remove a leading English article, unless it is the whole title."""
     first_word, _, remainder = normalized_title.partition(" ")

@@ -176,3 +176,9 @@ def test_redirect_to_a_public_address_is_followed(host):
     redirect = httpx.Response(302, headers={"Location": "/moved.png"})
     host.respond = lambda r: build_image_response(r) if r.url.path == "/moved.png" else redirect
     assert host.fetch() == FetchReport(stored_count=1)
+
+
+def test_redirect_to_a_malformed_address_fails_only_that_entry(host):
+    location = "https://images.example:port/"
+    host.respond = lambda _: httpx.Response(302, headers={"Location": location})
+    assert host.fetch() == FetchReport(failed_count=1)

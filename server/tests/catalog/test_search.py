@@ -164,3 +164,9 @@ def test_search_without_a_category_omits_places(find_titles):
 @pytest.mark.parametrize("query", ["qzxwv", "%", "_", "\\", '"{', " ", "\ufdfa" * 200])
 def test_query_that_matches_nothing_has_no_results(find_titles, query):
     assert find_titles(query) == []
+
+
+@pytest.mark.parametrize(("query", "is_found"), [("dune", False), ("d'une", True)])
+def test_elided_word_matches_only_with_its_apostrophe(find_titles, query, is_found):
+    # The original title is "Anatomie d'une chute".
+    assert ("Anatomy of a Fall (2023)" in find_titles(query)) is is_found

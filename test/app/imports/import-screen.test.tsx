@@ -208,6 +208,17 @@ describe('the summary', () => {
     expect(await screen.findByText('Import undone')).toBeOnTheScreen();
   });
 
+  it('syncs before it undoes, so that the server knows which items were edited', async () => {
+    const { server } = await openEndedJob();
+    await pressButton('Undo import');
+    const requestCount = server.requests.length;
+
+    await pressButton('Remove what it added');
+    await screen.findByText('Import undone');
+
+    expect(server.requests[requestCount]?.path).toMatch(/^\/sync\//);
+  });
+
   it('offers only items that are still unmatched for review', async () => {
     const environment = createEnvironment();
     const library = createEmptyLibrary(environment.account.user.id);

@@ -82,6 +82,8 @@ def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind
         return MatchKind.MISSPELLED_TITLE if has_same_digits else MatchKind.MISSPELLED_WORDS
     if candidate.title_key.startswith(query.compact_text):
         return MatchKind.TITLE_PREFIX_IGNORING_SPACES
+    if _matches_only_elision(query, candidate):
+        return None
     if not missing_words:
         is_phrase = f" {strip_article(query.text)}" in f" {candidate.title}"
         return MatchKind.TITLE_PHRASE if is_phrase else MatchKind.WORDS
@@ -97,6 +99,18 @@ def _has_word(candidate: Candidate, word: str) -> bool:
     if word.isdigit() and len(word) <= 2:
         return f" {word} " in f"{candidate.words} " or f" {word}" in f" {candidate.title}"
     return f" {word}" in candidate.words
+
+
+def _matches_only_elision(query: SearchQuery, candidate: Candidate) -> bool:
+    """Return whether a one-word query such as "dune" is the normalized "d'une" of `candidate`.
+
+    An elision shows in that the word without its article is indexed but is not in the title.
+    """
+    if query.has_apostrophe or len(query.words) > 1 or not query.text.startswith(("d", "l")):
+        return False
+    title_words, base_word = candidate.title.split(), query.text[1:]
+    extra_words = set(candidate.words.split()).difference(title_words)
+    return query.text in title_words and base_word in extra_words
 
 
 def _has_extra_article(query: SearchQuery, candidate: Candidate) -> bool:

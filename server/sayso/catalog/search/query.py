@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from sayso.catalog.normalization import ARTICLES, build_title_key, normalize_text
+from sayso.catalog.normalization import ARTICLES, build_title_key, has_apostrophe, normalize_text
 
 # People add and omit these freely, as in "dune by frank herbert".
 OPTIONAL_WORDS = ARTICLES | {"and", "by", "of"}
@@ -25,6 +25,7 @@ class SearchQuery:
     words: list[str]
     required_words: list[str]
     """The words that a match must have, each as the prefix of one of its own words."""
+    has_apostrophe: bool
     category: str | None
     """None searches every category except places."""
     location: Location | None
@@ -44,6 +45,7 @@ def parse_query(raw_text: str, category: str | None, location: Location | None) 
         title_key=build_title_key(text),
         words=words,
         required_words=required_words,
+        has_apostrophe=has_apostrophe(raw_text),
         category=category,
         location=location,
     )
