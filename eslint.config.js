@@ -52,6 +52,16 @@ module.exports = defineConfig([
         { allowInterfaces: 'with-single-extends' },
       ],
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@{,dev,test}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
       // tsc reports these, and the rules parse every imported package to do the same.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -34,5 +34,3 @@ export function createFakeServices(apiUrl: string) {
     tokenStorage: createFakeTokenStorage(new MemoryStorage()),
   } satisfies Services;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

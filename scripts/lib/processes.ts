@@ -2,7 +2,7 @@ import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process'
 import { once } from 'node:events';
 
 /** Starts `poetry run <args>` in server/. Poetry replaces itself with the command. */
-export function startInServer(args: string[], options: SpawnOptions = {}): ChildProcess {
+function startInServer(args: string[], options: SpawnOptions = {}): ChildProcess {
   return spawn('poetry', ['run', ...args], {
     cwd: 'server',
     stdio: ['ignore', 'inherit', 'inherit'],

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchCatalogSources } from '@/api/catalog-sources';
+import { fetchCatalogSources } from '@/api/catalog';
 import { queryKeys } from '@/api/query-keys';
 import { useApi } from '@/contexts/session-context';
 

@@ -4,7 +4,7 @@ import { LIMITS } from '@/domain/limits';
 import { createOptionalText } from '@/schemas/text';
 
 /** Validates the value of a PersonPicker. Its error is at the path `typedName`. */
-export function createPersonSelectionSchema() {
+function createPersonSelectionSchema() {
   return z.object({
     personId: z.nullable(z.string()),
     typedName: createOptionalText(LIMITS.personName),

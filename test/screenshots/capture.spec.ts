@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { captureScreen } from './support/capture-screen';
 import { expect, test } from '../e2e/support/fixtures';
 import { clickButton, getCaptureField, openQuickAdd } from '../e2e/support/quick-add';
 import type { TestUser } from '../e2e/support/test-user';
-import { captureScreen } from './support/capture-screen';
 
 async function seedLibrary(user: TestUser) {
   await user.savePerson('Priya');

@@ -1,6 +1,6 @@
+import { captureScreen } from './support/capture-screen';
 import { expect, openTab, test } from '../e2e/support/fixtures';
 import { chooseFile, openImport } from '../e2e/support/imports';
-import { captureScreen } from './support/capture-screen';
 
 const GOODREADS_CSV = [
   'Book Id,Title,Author,Exclusive Shelf,Date Added,Private Notes',

@@ -1,6 +1,6 @@
-import { test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/capture-screen';
 import { saveLongItem, saveSampleLibrary } from './support/sample-library';
+import { test } from '../e2e/support/fixtures';
 
 const ITEM_NAMES = { show: /^Severance/, 'two-recommenders': /^Past Lives/, typed: /^That film/ };
 

@@ -1,6 +1,6 @@
-import { expect, test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/capture-screen';
 import { saveLongItem, saveSampleLibrary } from './support/sample-library';
+import { expect, test } from '../e2e/support/fixtures';
 
 test('empty', async ({ user, openApp }) => {
   const page = await openApp(user);

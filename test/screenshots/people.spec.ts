@@ -1,3 +1,4 @@
+import { captureScreen } from './support/capture-screen';
 import { expect, openTab } from '../e2e/support/fixtures';
 import {
   choosePersonAction,
@@ -7,7 +8,6 @@ import {
   openPerson,
   test,
 } from '../e2e/support/sharing';
-import { captureScreen } from './support/capture-screen';
 
 const DEMO_USER = { email: 'demo@sayso.test' };
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openTab, test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/capture-screen';
+import { expect, openTab, test } from '../e2e/support/fixtures';
 
 const DEMO_EMAIL = 'demo@sayso.test';
 

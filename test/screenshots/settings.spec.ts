@@ -1,5 +1,5 @@
-import { expect, openTab, test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/capture-screen';
+import { expect, openTab, test } from '../e2e/support/fixtures';
 
 test('free account', async ({ user, openApp }) => {
   const page = await openApp(user);

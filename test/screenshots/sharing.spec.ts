@@ -1,6 +1,6 @@
+import { captureScreen } from './support/capture-screen';
 import { expect, openTab } from '../e2e/support/fixtures';
 import { getButton, openSendSheet, sendThroughApi, test } from '../e2e/support/sharing';
-import { captureScreen } from './support/capture-screen';
 
 const INBOX_URL = /\/api\/v1\/inbox(\?|$)/;
 

@@ -1,6 +1,6 @@
+import { captureScreen } from './support/capture-screen';
 import { expect, test } from '../e2e/support/fixtures';
 import { requestCode } from '../e2e/support/sign-in';
-import { captureScreen } from './support/capture-screen';
 
 test('email', async ({ openApp }) => {
   const page = await openApp(undefined, {

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { BackButton } from '@/components/common/back-button';
+import { MissingRecord } from '@/components/common/missing-record';
 import { Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ItemForm } from '@/components/item/item-form';
-import { MissingRecord } from '@/components/common/missing-record';
 import { useItem } from '@/hooks/use-library';
 
 export function EditItemScreen({ route }: ScreenProps<'EditItem'>) {

@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { MissingRecord } from '@/components/common/missing-record';
 import { ItemHeader } from '@/components/item/item-header';
 import { HERO_HEIGHT, ItemHero } from '@/components/item/item-hero';
 import { ItemMenu } from '@/components/item/item-menu';
 import { ItemPanel } from '@/components/item/item-panel';
-import { MissingRecord } from '@/components/common/missing-record';
 import { useSheets } from '@/contexts/sheet-context';
 import { useItem } from '@/hooks/use-library';
 import { GUTTER } from '@/lib/theme';

@@ -14,9 +14,9 @@ import { countItemsByFolder, sortFolders } from '@/domain/folders';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useLibrary } from '@/hooks/use-library';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { cn } from '@/lib/cn';
 import { getFolderIcon, getFolderName } from '@/lib/folder-display';
 import { formatNumber } from '@/lib/format';
-import { cn } from '@/lib/cn';
 
 export function FolderGrid() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 
-import type { SourceCredit } from '@/api/catalog-sources';
+import type { SourceCredit } from '@/api/catalog';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';

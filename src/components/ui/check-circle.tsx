@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { useTheme } from '@/contexts/theme-context';

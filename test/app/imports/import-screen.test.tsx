@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { ImportJob, ImportSummary } from '@/api/imports';
-import { createEmptyLibrary } from '@/domain/library';
 import { createItem } from '@/domain/items';
+import { createEmptyLibrary } from '@/domain/library';
 import { createId } from '@/lib/create-id';
 import { addImportJob, getImportJobs } from '@dev/in-memory-server/import-routes';
 import { HttpError } from '@dev/in-memory-server/router';

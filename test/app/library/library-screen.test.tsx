@@ -1,7 +1,7 @@
-import { deleteRecord } from '@/domain/edits';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import * as itemRowModule from '@/components/library/item-row';
+import { deleteRecord } from '@/domain/edits';
 import { pressButton, pressTab } from '@test/support/render-app';
 import { renderLibrary, SAM_ID } from '@test/support/render-library';
 

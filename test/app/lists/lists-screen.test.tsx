@@ -1,4 +1,3 @@
-import { dismissSheet } from '@test/support/render-quick-add';
 import { randomUUID } from 'node:crypto';
 
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -6,6 +5,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createRankedList } from '@/domain/ranked-lists';
 import { pressButton, pressTab } from '@test/support/render-app';
 import { renderLibrary } from '@test/support/render-library';
+import { dismissSheet } from '@test/support/render-quick-add';
 
 async function openLists(isPremium: boolean) {
   const environment = await renderLibrary([], { isPremium });

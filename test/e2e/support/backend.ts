@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { startDevCommand, stopProcesses, waitForSuccess } from '../../../scripts/lib/processes';
 import { findFreePort } from './local-server';
+import { startDevCommand, stopProcesses, waitForSuccess } from '../../../scripts/lib/processes';
 
 const DEFAULT_DATABASE_URL = 'postgresql://postgres@localhost:5432';
 const LOG_PATH = 'test-results/server.log';

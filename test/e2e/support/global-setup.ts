@@ -3,9 +3,9 @@ import { mkdirSync } from 'node:fs';
 
 import sirv from 'sirv';
 
-import { waitForSuccess } from '../../../scripts/lib/processes';
 import { Backend } from './backend';
 import { startLocalServer } from './local-server';
+import { waitForSuccess } from '../../../scripts/lib/processes';
 
 // Relative to dev/, the project root of the export.
 const EXPORT_DIRECTORY = 'dist';
