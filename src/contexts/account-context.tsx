@@ -9,7 +9,7 @@ import {
 
 import { useServices } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';
-import { useAccountLifecycle } from '@/hooks/use-account-lifecycle';
+import { useAccountLifecycle } from '@/hooks/sync/use-account-lifecycle';
 import { openAccount, startAccount, type Account, type AccountConnection } from '@/sync/account';
 
 const AccountContext = createContext<Account | null>(null);

@@ -22,12 +22,12 @@ import type { NameSuggestion } from '@/domain/capture/capture-line';
 import { LIMITS } from '@/domain/limits';
 import { findOrCreatePerson } from '@/domain/people';
 import type { Category } from '@/domain/records';
-import { useCaptureInput } from '@/hooks/use-capture-input';
-import { useCaptureSearch } from '@/hooks/use-capture-search';
+import { useCaptureInput } from '@/hooks/capture/use-capture-input';
+import { useCaptureSearch } from '@/hooks/capture/use-capture-search';
+import { usePreselectedPerson } from '@/hooks/capture/use-preselected-person';
+import { useSaveItem } from '@/hooks/capture/use-save-item';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
-import { usePreselectedPerson } from '@/hooks/use-preselected-person';
-import { useSaveItem } from '@/hooks/use-save-item';
 import { createId } from '@/lib/create-id';
 import { createOptionalText } from '@/schemas/text';
 

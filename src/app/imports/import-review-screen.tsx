@@ -12,8 +12,8 @@ import { JobPlaceholder } from '@/components/imports/job-placeholder';
 import { UnmatchedItemCard } from '@/components/imports/unmatched-item-card';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useImportJob } from '@/hooks/use-import-job';
-import { useUnmatchedItemIds } from '@/hooks/use-unmatched-item-ids';
+import { useImportJob } from '@/hooks/imports/use-import-job';
+import { useUnmatchedItemIds } from '@/hooks/imports/use-unmatched-item-ids';
 
 export function ImportReviewScreen({ route }: ScreenProps<'ImportReview'>) {
   const { t } = useTranslation(['imports', 'common']);

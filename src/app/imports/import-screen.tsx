@@ -9,8 +9,8 @@ import { ScreenHeader } from '@/components/common/screen-header';
 import { ImportJobView } from '@/components/imports/import-job-view';
 import { ImportStart } from '@/components/imports/import-start';
 import { UploadStatus } from '@/components/imports/upload-status';
+import { useImportDraft } from '@/hooks/imports/use-import-draft';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useImportDraft } from '@/hooks/use-import-draft';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { t } = useTranslation('imports');

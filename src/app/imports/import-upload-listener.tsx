@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/contexts/toast-context';
-import { useImportUpload } from '@/hooks/use-import-upload';
+import { useImportUpload } from '@/hooks/imports/use-import-upload';
 
 /** Keeps an upload going after the user leaves Import, and says when it has an answer. */
 export function ImportUploadListener() {

@@ -21,12 +21,12 @@ import { LockedNotice } from '@/components/premium/locked-notice';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { useIsPremium } from '@/contexts/session-context';
 import { EMPTY_FILTER } from '@/domain/library-query';
-import { useItemIds } from '@/hooks/use-item-ids';
+import { useItemIds } from '@/hooks/library/use-item-ids';
+import { useLibraryFilter } from '@/hooks/library/use-library-filter';
+import { useSelection } from '@/hooks/library/use-selection';
+import { useIsFirstSyncPending } from '@/hooks/sync/use-sync-status';
 import { useLibrary } from '@/hooks/use-library';
-import { useLibraryFilter } from '@/hooks/use-library-filter';
 import { usePreference } from '@/hooks/use-preference';
-import { useSelection } from '@/hooks/use-selection';
-import { useIsFirstSyncPending } from '@/hooks/use-sync-status';
 
 export function LibraryScreen({ route }: ScreenProps<'Library'>) {
   const { t } = useTranslation('library');

@@ -14,8 +14,8 @@ import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { countItemsByFolder, reorderFolders, sortFolders } from '@/domain/folders';
 import type { Folder } from '@/domain/records';
-import { useCreateFolder } from '@/hooks/use-create-folder';
-import { useFolderActions } from '@/hooks/use-folder-actions';
+import { useCreateFolder } from '@/hooks/lists/use-create-folder';
+import { useFolderActions } from '@/hooks/lists/use-folder-actions';
 import { useApplyEdits, useLibrary } from '@/hooks/use-library';
 import { getFolderIcon, getFolderName } from '@/lib/folder-display';
 

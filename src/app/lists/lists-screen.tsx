@@ -18,9 +18,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useSheets } from '@/contexts/sheet-context';
 import { sortGoals } from '@/domain/goals';
 import { sortRankedLists } from '@/domain/ranked-lists';
-import { useCreateRankedList } from '@/hooks/use-create-ranked-list';
+import { useCreateRankedList } from '@/hooks/lists/use-create-ranked-list';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 import { useLibrary } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
 
 export function ListsScreen() {
   const { t } = useTranslation(['premium', 'common']);

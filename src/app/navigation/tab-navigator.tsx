@@ -7,8 +7,8 @@ import { TabBar } from '@/app/navigation/tab-bar';
 import { PeopleScreen } from '@/app/people/people-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { InboxScreen } from '@/app/sharing/inbox-screen';
-import { useUnreadCount } from '@/hooks/use-inbox';
-import { useSharingUpdates } from '@/hooks/use-sharing-updates';
+import { useUnreadCount } from '@/hooks/sharing/use-inbox';
+import { useSharingUpdates } from '@/hooks/sharing/use-sharing-updates';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -10,7 +10,7 @@ import { RecommenderList } from '@/components/people/recommender-list';
 import { ConnectionsView } from '@/components/sharing/connections-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { useAddPerson } from '@/hooks/use-add-person';
+import { useAddPerson } from '@/hooks/people/use-add-person';
 
 const SEGMENTS = ['recommenders', 'connections'] as const;
 

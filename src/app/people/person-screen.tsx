@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { MissingRecord } from '@/components/common/missing-record';
 import { Screen } from '@/components/common/screen';
 import { PersonDetails } from '@/components/people/person-details';
-import { usePersonPicks } from '@/hooks/use-person-picks';
+import { usePersonPicks } from '@/hooks/people/use-person-picks';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>) {
   const { t } = useTranslation('people');

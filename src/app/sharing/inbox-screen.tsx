@@ -16,11 +16,11 @@ import { InboxSkeleton } from '@/components/sharing/inbox-skeleton';
 import { LoadError } from '@/components/sharing/load-error';
 import { Notice } from '@/components/sharing/notice';
 import { Button } from '@/components/ui/button';
-import { useDismissEntry } from '@/hooks/use-dismiss-entry';
-import { useInbox, useRefreshInbox } from '@/hooks/use-inbox';
-import { useMarkEntriesRead } from '@/hooks/use-mark-entries-read';
+import { useDismissEntry } from '@/hooks/sharing/use-dismiss-entry';
+import { useInbox, useRefreshInbox } from '@/hooks/sharing/use-inbox';
+import { useMarkEntriesRead } from '@/hooks/sharing/use-mark-entries-read';
+import { useIsOffline } from '@/hooks/sync/use-sync-status';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { useIsOffline } from '@/hooks/use-sync-status';
 import { GUTTER } from '@/lib/theme';
 
 export function InboxScreen() {

@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/common/screen-header';
 import { SyncProblemCard } from '@/components/sync/sync-problem-card';
 import { SyncStatusCard } from '@/components/sync/sync-status-card';
 import { Text } from '@/components/ui/text';
-import { useSyncProblems } from '@/hooks/use-sync-problems';
+import { useSyncProblems } from '@/hooks/sync/use-sync-problems';
 import { GUTTER } from '@/lib/theme';
 
 export function SyncProblemsScreen() {

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
 import type { TextRange } from '@/domain/capture/capture-line';
-import { MAX_CAPTURE_LENGTH } from '@/hooks/use-capture-input';
+import { MAX_CAPTURE_LENGTH } from '@/hooks/capture/use-capture-input';
 import { useInputAppearance } from '@/hooks/use-input-appearance';
 import { cn } from '@/lib/cn';
 import { FONTS } from '@/lib/theme';

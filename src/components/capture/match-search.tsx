@@ -16,8 +16,8 @@ import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { toSingleLine } from '@/domain/capture/text';
 import type { Category, Item } from '@/domain/records';
-import { useCatalogSearch } from '@/hooks/use-catalog-search';
-import { useChangeMatch } from '@/hooks/use-change-match';
+import { useCatalogSearch } from '@/hooks/capture/use-catalog-search';
+import { useChangeMatch } from '@/hooks/capture/use-change-match';
 
 /** Searches the catalog for the entry that `item` should take its details from. */
 export function MatchSearch({ item }: { item: Item }) {

@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { findPersonByName } from '@/domain/people';
 import { filterPeople, selectPerson, type PersonSelection } from '@/domain/person-selection';
+import { useRankedPeople } from '@/hooks/capture/use-ranked-people';
 import { useLibrary } from '@/hooks/use-library';
-import { useRankedPeople } from '@/hooks/use-ranked-people';
 
 const CHIP_COUNT = 5;
 

@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { toNewItem } from '@/domain/capture/catalog-match';
-import { useSavedEntryIds } from '@/hooks/use-saved-entry-ids';
-import { useSendItem } from '@/hooks/use-send-item';
+import { useSavedEntryIds } from '@/hooks/capture/use-saved-entry-ids';
+import { useSendItem } from '@/hooks/sharing/use-send-item';
 import { describeSubject } from '@/lib/describe-subject';
 
 /** Keeps "Save as typed", which follows the results, within one swipe. */

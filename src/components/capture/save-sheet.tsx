@@ -7,8 +7,8 @@ import { ItemSheetHeader } from '@/components/common/item-sheet-header';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { useSheets } from '@/contexts/sheet-context';
+import { useRecommendationEditor } from '@/hooks/capture/use-recommendation-editor';
 import { useItem, useLibrary } from '@/hooks/use-library';
-import { useRecommendationEditor } from '@/hooks/use-recommendation-editor';
 import { useSheetForm } from '@/hooks/use-sheet-form';
 import { createRecommendationSchema, type RecommendationValues } from '@/schemas/recommendation';
 

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { SkeletonList } from '@/components/common/skeleton-list';
 import { Button } from '@/components/ui/button';
 import { usePaywall } from '@/contexts/paywall-context';
-import type { SearchStatus } from '@/hooks/use-catalog-search';
+import type { SearchStatus } from '@/hooks/capture/use-catalog-search';
 
 interface SearchFeedbackProps {
   status: Exclude<SearchStatus, 'idle'>;

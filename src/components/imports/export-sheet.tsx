@@ -7,9 +7,9 @@ import { ErrorText } from '@/components/common/error-text';
 import { SheetTitle } from '@/components/common/sheet-title';
 import { ListRow } from '@/components/ui/list-row';
 import { useCurrentSheet } from '@/contexts/sheet-context';
-import { useExport } from '@/hooks/use-export';
+import { useExport } from '@/hooks/imports/use-export';
+import { useIsFirstSyncPending } from '@/hooks/sync/use-sync-status';
 import { useLibrary } from '@/hooks/use-library';
-import { useIsFirstSyncPending } from '@/hooks/use-sync-status';
 
 const FORMATS = [
   { format: 'json', icon: Archive },

@@ -5,8 +5,8 @@ import { ImportPreview } from '@/components/imports/import-preview';
 import { ImportProgress } from '@/components/imports/import-progress';
 import { ImportReport } from '@/components/imports/import-report';
 import { JobPlaceholder } from '@/components/imports/job-placeholder';
-import { useImportJob } from '@/hooks/use-import-job';
-import { useSyncNow } from '@/hooks/use-sync-status';
+import { useImportJob } from '@/hooks/imports/use-import-job';
+import { useSyncNow } from '@/hooks/sync/use-sync-status';
 
 interface ImportJobViewProps {
   jobId: string;

@@ -14,9 +14,9 @@ import { PreviewRowCard } from '@/components/imports/preview-row-card';
 import { SettingsSection } from '@/components/settings/settings-section';
 import { Notice } from '@/components/sharing/notice';
 import { Button } from '@/components/ui/button';
+import { useCorrectImport, useStartImport } from '@/hooks/imports/use-import-job';
+import { useRefusalMessage } from '@/hooks/imports/use-refusal-message';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useCorrectImport, useStartImport } from '@/hooks/use-import-job';
-import { useRefusalMessage } from '@/hooks/use-refusal-message';
 import { joinMetadata } from '@/lib/format';
 
 interface ImportPreviewProps {

@@ -6,7 +6,7 @@ import type { ImportStatus } from '@/api/imports';
 import { SettingsSection } from '@/components/settings/settings-section';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { useRecentImports } from '@/hooks/use-import-job';
+import { useRecentImports } from '@/hooks/imports/use-import-job';
 import { formatTimeAgo, joinMetadata } from '@/lib/format';
 
 export function RecentImports({ onOpenJob }: { onOpenJob: (jobId: string) => void }) {

@@ -13,10 +13,10 @@ import { Notice } from '@/components/sharing/notice';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
+import { useUndoImport } from '@/hooks/imports/use-import-job';
+import { useUnmatchedItemIds } from '@/hooks/imports/use-unmatched-item-ids';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useUndoImport } from '@/hooks/use-import-job';
-import { useUnmatchedItemIds } from '@/hooks/use-unmatched-item-ids';
 
 interface ReportHeaderProps {
   job: ImportJob;

@@ -9,8 +9,8 @@ import { SkeletonList } from '@/components/common/skeleton-list';
 import { FileCard } from '@/components/imports/file-card';
 import { Button } from '@/components/ui/button';
 import type { ImportDraft } from '@/domain/import-draft';
-import { useImportUpload } from '@/hooks/use-import-upload';
-import { useRefusalMessage } from '@/hooks/use-refusal-message';
+import { useImportUpload } from '@/hooks/imports/use-import-upload';
+import { useRefusalMessage } from '@/hooks/imports/use-refusal-message';
 
 interface UploadStatusProps {
   draft: ImportDraft;

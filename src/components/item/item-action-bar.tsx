@@ -12,10 +12,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useIsPremium } from '@/contexts/session-context';
 import { isItemLocked } from '@/domain/entitlements';
 import type { Item } from '@/domain/records';
-import { useCheckOff } from '@/hooks/use-check-off';
-import { useEditGuard } from '@/hooks/use-edit-guard';
-import { useItemLinks } from '@/hooks/use-item-links';
-import { useSendItem } from '@/hooks/use-send-item';
+import { useEditGuard } from '@/hooks/item/use-edit-guard';
+import { useItemLinks } from '@/hooks/item/use-item-links';
+import { useCheckOff } from '@/hooks/library/use-check-off';
+import { useSendItem } from '@/hooks/sharing/use-send-item';
 
 export function ItemActionBar({ item }: { item: Item }) {
   const { t } = useTranslation(['item', 'common']);

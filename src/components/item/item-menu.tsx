@@ -11,9 +11,9 @@ import { ActionSheet } from '@/components/common/action-sheet';
 import { AddToRankedListSheet } from '@/components/lists/add-to-ranked-list-sheet';
 import { useSheets } from '@/contexts/sheet-context';
 import type { Item } from '@/domain/records';
-import { useEditGuard } from '@/hooks/use-edit-guard';
-import { useItemActions } from '@/hooks/use-item-actions';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useEditGuard } from '@/hooks/item/use-edit-guard';
+import { useItemActions } from '@/hooks/item/use-item-actions';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 
 export function ItemMenu({ item }: { item: Item }) {
   const { t } = useTranslation(['item', 'common']);

@@ -16,8 +16,8 @@ import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { isItemLocked } from '@/domain/entitlements';
 import type { Item } from '@/domain/records';
-import { useEditGuard } from '@/hooks/use-edit-guard';
-import { useItemActions } from '@/hooks/use-item-actions';
+import { useEditGuard } from '@/hooks/item/use-edit-guard';
+import { useItemActions } from '@/hooks/item/use-item-actions';
 import { formatDate, joinMetadata } from '@/lib/format';
 
 /** The rounded panel that overlaps the hero and holds everything known about the item. */

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useSheets } from '@/contexts/sheet-context';
 import type { Recommender } from '@/domain/recommenders';
 import type { Item } from '@/domain/records';
-import { useEditGuard } from '@/hooks/use-edit-guard';
+import { useEditGuard } from '@/hooks/item/use-edit-guard';
 import { useLibrary, useRecommenders } from '@/hooks/use-library';
 import { cn } from '@/lib/cn';
 import { formatTimeAgo } from '@/lib/format';

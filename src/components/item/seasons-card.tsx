@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { LIMITS } from '@/domain/limits';
 import type { Item } from '@/domain/records';
 import { setSeasonCount } from '@/domain/seasons';
-import { useCheckOff } from '@/hooks/use-check-off';
+import { useCheckOff } from '@/hooks/library/use-check-off';
 import { useGetLibrary, useSeasons } from '@/hooks/use-library';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 

@@ -9,7 +9,7 @@ import { useCurrentSheet } from '@/contexts/sheet-context';
 import { isFolderLocked } from '@/domain/entitlements';
 import { sortFolders } from '@/domain/folders';
 import type { Item } from '@/domain/records';
-import { useCreateFolder } from '@/hooks/use-create-folder';
+import { useCreateFolder } from '@/hooks/lists/use-create-folder';
 import { useLibrary } from '@/hooks/use-library';
 import { usePreference } from '@/hooks/use-preference';
 import { CATEGORY_ICONS } from '@/lib/category-icons';

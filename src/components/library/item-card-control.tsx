@@ -6,8 +6,8 @@ import { CheckCircle } from '@/components/ui/check-circle';
 import { Checkbox } from '@/components/ui/checkbox';
 import { useIsPremium } from '@/contexts/session-context';
 import { isItemLocked } from '@/domain/entitlements';
-import { useCheckOff } from '@/hooks/use-check-off';
-import type { ItemCardProps } from '@/hooks/use-item-card';
+import { useCheckOff } from '@/hooks/library/use-check-off';
+import type { ItemCardProps } from '@/hooks/library/use-item-card';
 
 /** The control that overlays a card: its selection mark, its lock, or its checkbox. */
 export function ItemCardControl({

@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import { ItemRow } from '@/components/library/item-row';
 import { ItemTile } from '@/components/library/item-tile';
-import type { ItemCardProps } from '@/hooks/use-item-card';
+import type { ItemCardProps } from '@/hooks/library/use-item-card';
 import { useItem } from '@/hooks/use-library';
 
 interface Props extends Omit<ItemCardProps, 'item'> {

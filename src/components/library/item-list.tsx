@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ItemCard } from '@/components/library/item-card';
-import type { Selection } from '@/hooks/use-selection';
-import { useSyncRefresh } from '@/hooks/use-sync-refresh';
+import type { Selection } from '@/hooks/library/use-selection';
+import { useSyncRefresh } from '@/hooks/sync/use-sync-refresh';
 import { GUTTER } from '@/lib/theme';
 
 const MIN_TILE_WIDTH = 170;

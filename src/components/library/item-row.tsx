@@ -6,7 +6,7 @@ import { ItemCardControl } from '@/components/library/item-card-control';
 import { Avatar } from '@/components/ui/avatar';
 import { PressableCard } from '@/components/ui/pressable-card';
 import { Text } from '@/components/ui/text';
-import { useItemCard, type ItemCardProps } from '@/hooks/use-item-card';
+import { useItemCard, type ItemCardProps } from '@/hooks/library/use-item-card';
 import { cn } from '@/lib/cn';
 import { joinMetadata } from '@/lib/format';
 

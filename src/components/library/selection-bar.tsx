@@ -8,7 +8,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useBulkActions } from '@/hooks/use-bulk-actions';
+import { useBulkActions } from '@/hooks/library/use-bulk-actions';
 import { useLibrary } from '@/hooks/use-library';
 import { cn } from '@/lib/cn';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/common/screen-header';
 import { IconButton } from '@/components/ui/icon-button';
-import type { Selection } from '@/hooks/use-selection';
+import type { Selection } from '@/hooks/library/use-selection';
 
 interface SelectionHeaderProps {
   selection: Selection;

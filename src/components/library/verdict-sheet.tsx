@@ -10,8 +10,8 @@ import { useCurrentSheet } from '@/contexts/sheet-context';
 import { getRecommendingPeople } from '@/domain/recommenders';
 import type { Person } from '@/domain/records';
 import { setVerdict } from '@/domain/verdicts';
+import { useTellRecommender } from '@/hooks/sharing/use-tell-recommender';
 import { useApplyEdits, useItem, useLibraryShallow } from '@/hooks/use-library';
-import { useTellRecommender } from '@/hooks/use-tell-recommender';
 
 /** A verdict is saved as it is chosen, so the sheet can be dismissed at any point. */
 export function VerdictSheet({ itemId }: { itemId: string }) {

@@ -10,7 +10,7 @@ import { useCurrentSheet } from '@/contexts/sheet-context';
 import { LIMITS } from '@/domain/limits';
 import { getRankedItems, sortRankedLists } from '@/domain/ranked-lists';
 import type { Item } from '@/domain/records';
-import { useCreateRankedList } from '@/hooks/use-create-ranked-list';
+import { useCreateRankedList } from '@/hooks/lists/use-create-ranked-list';
 import { useLibrary } from '@/hooks/use-library';
 
 export function AddToRankedListSheet({ item }: { item: Item }) {

@@ -18,10 +18,10 @@ import { useSheets } from '@/contexts/sheet-context';
 import { deleteRecord } from '@/domain/edits';
 import { getGoalEnd, getGoalProgress } from '@/domain/goals';
 import type { Goal } from '@/domain/records';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useApplyEdits, useLibrary } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { formatDate, formatPercent, joinMetadata } from '@/lib/format';
 
 const STATE_ICONS = { active: Target, reached: Trophy, missed: CalendarX };

@@ -21,8 +21,8 @@ import { useIsPremium } from '@/contexts/session-context';
 import { useSheets } from '@/contexts/sheet-context';
 import { getRankedItems, setRankedItems } from '@/domain/ranked-lists';
 import type { Item, RankedList } from '@/domain/records';
+import { useRankedListActions } from '@/hooks/lists/use-ranked-list-actions';
 import { useApplyEdits, useLibraryShallow } from '@/hooks/use-library';
-import { useRankedListActions } from '@/hooks/use-ranked-list-actions';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 
 export function RankedListView({ list }: { list: RankedList }) {

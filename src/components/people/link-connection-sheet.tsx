@@ -5,9 +5,9 @@ import { ConnectionsPlaceholder } from '@/components/sharing/connections-placeho
 import { Avatar } from '@/components/ui/avatar';
 import { findLinkedPerson } from '@/domain/person-edits';
 import type { Person } from '@/domain/records';
-import { useConnections } from '@/hooks/use-connections';
+import { useLinkPerson } from '@/hooks/people/use-link-person';
+import { useConnections } from '@/hooks/sharing/use-connections';
 import { useLibrary } from '@/hooks/use-library';
-import { useLinkPerson } from '@/hooks/use-link-person';
 
 export function LinkConnectionSheet({ person }: { person: Person }) {
   const { t } = useTranslation('people');

@@ -11,7 +11,7 @@ import { PressableCard } from '@/components/ui/pressable-card';
 import { Text } from '@/components/ui/text';
 import type { PersonPicks } from '@/domain/person-picks';
 import type { TrackRecord } from '@/domain/verdicts';
-import { useIsConnected } from '@/hooks/use-connections';
+import { useIsConnected } from '@/hooks/sharing/use-connections';
 import { cn } from '@/lib/cn';
 import { joinMetadata } from '@/lib/format';
 

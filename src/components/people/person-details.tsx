@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { getFinishedItems, type PersonPicks } from '@/domain/person-picks';
 import type { TrackRecord } from '@/domain/verdicts';
-import { usePersonMenu } from '@/hooks/use-person-menu';
+import { usePersonMenu } from '@/hooks/people/use-person-menu';
 
 interface PersonDetailsProps {
   picks: PersonPicks;

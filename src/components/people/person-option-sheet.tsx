@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useCurrentSheet } from '@/contexts/sheet-context';
 import { filterPicksByName } from '@/domain/person-picks';
 import type { Person } from '@/domain/records';
-import { usePersonPicks } from '@/hooks/use-person-picks';
+import { usePersonPicks } from '@/hooks/people/use-person-picks';
 
 /** Further people are reached through the filter. */
 const MAX_VISIBLE_COUNT = 8;

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { PersonPicks } from '@/domain/person-picks';
 import type { TrackRecord } from '@/domain/verdicts';
-import { useIsConnected } from '@/hooks/use-connections';
+import { useIsConnected } from '@/hooks/sharing/use-connections';
 import { cn } from '@/lib/cn';
 import { formatNumber } from '@/lib/format';
 

@@ -12,10 +12,10 @@ import { SkeletonList } from '@/components/common/skeleton-list';
 import { PersonCard } from '@/components/people/person-card';
 import { Button } from '@/components/ui/button';
 import { filterPicksByName } from '@/domain/person-picks';
-import { useAddPerson } from '@/hooks/use-add-person';
-import { usePersonPicks } from '@/hooks/use-person-picks';
-import { useSyncRefresh } from '@/hooks/use-sync-refresh';
-import { useIsFirstSyncPending } from '@/hooks/use-sync-status';
+import { useAddPerson } from '@/hooks/people/use-add-person';
+import { usePersonPicks } from '@/hooks/people/use-person-picks';
+import { useSyncRefresh } from '@/hooks/sync/use-sync-refresh';
+import { useIsFirstSyncPending } from '@/hooks/sync/use-sync-status';
 import { GUTTER } from '@/lib/theme';
 
 const MIN_FILTERABLE_COUNT = 9;

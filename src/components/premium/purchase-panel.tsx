@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { usePaywall } from '@/contexts/paywall-context';
 import { useToast } from '@/contexts/toast-context';
-import { useBillingStatus, usePurchase } from '@/hooks/use-billing';
+import { useBillingStatus, usePurchase } from '@/hooks/premium/use-billing';
 
 export function PurchasePanel() {
   const { t } = useTranslation(['premium', 'common']);

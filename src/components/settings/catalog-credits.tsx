@@ -6,7 +6,7 @@ import { CreditList } from '@/components/settings/credit-list';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useCatalogSources } from '@/hooks/use-catalog-sources';
+import { useCatalogSources } from '@/hooks/settings/use-catalog-sources';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 export function CatalogCredits() {

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { useCurrentSheet, useSheets } from '@/contexts/sheet-context';
-import { useDeleteAccount } from '@/hooks/use-delete-account';
+import { useDeleteAccount } from '@/hooks/settings/use-delete-account';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 export function DeleteAccountSheet() {

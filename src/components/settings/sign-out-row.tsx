@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ConfirmOptions } from '@/components/common/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { useSession } from '@/contexts/session-context';
+import { useSyncBeforeSignOut } from '@/hooks/sync/use-sync-status';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useSyncBeforeSignOut } from '@/hooks/use-sync-status';
 
 export function SignOutRow() {
   const { t } = useTranslation('settings');

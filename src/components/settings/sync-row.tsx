@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
-import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useSyncStatus } from '@/hooks/sync/use-sync-status';
 
 export function SyncRow() {
   const { t } = useTranslation('settings');

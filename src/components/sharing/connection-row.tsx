@@ -5,8 +5,8 @@ import type { Connection } from '@/api/connections';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import { useConnectionMenu } from '@/hooks/use-connection-menu';
-import { useGetUserName } from '@/hooks/use-connections';
+import { useConnectionMenu } from '@/hooks/sharing/use-connection-menu';
+import { useGetUserName } from '@/hooks/sharing/use-connections';
 import { formatDate, joinMetadata } from '@/lib/format';
 
 export function ConnectionRow({ connection }: { connection: Connection }) {

@@ -7,8 +7,8 @@ import { LoadError } from '@/components/sharing/load-error';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useCurrentSheet } from '@/contexts/sheet-context';
-import { useConnections } from '@/hooks/use-connections';
-import { useShowConnections } from '@/hooks/use-show-connections';
+import { useConnections } from '@/hooks/sharing/use-connections';
+import { useShowConnections } from '@/hooks/sharing/use-show-connections';
 
 /** The loading, error and empty states of a sheet that lists the connections. */
 export function ConnectionsPlaceholder() {

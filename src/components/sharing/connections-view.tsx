@@ -13,9 +13,9 @@ import { RedeemForm } from '@/components/sharing/redeem-form';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useUser } from '@/contexts/session-context';
-import { useConnections, useRefreshConnections } from '@/hooks/use-connections';
+import { useConnections, useRefreshConnections } from '@/hooks/sharing/use-connections';
+import { useIsOffline } from '@/hooks/sync/use-sync-status';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { useIsOffline } from '@/hooks/use-sync-status';
 
 interface ConnectionsViewProps {
   /** The code of the invite link that opened the app. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '@/components/common/name-sheet';
 import { LIMITS } from '@/domain/limits';
-import { useDisplayName } from '@/hooks/use-display-name';
+import { useDisplayName } from '@/hooks/sharing/use-display-name';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 /** Asks for, or changes, the name that connections see. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { Button } from '@/components/ui/button';
-import { useShowConnections } from '@/hooks/use-show-connections';
+import { useShowConnections } from '@/hooks/sharing/use-show-connections';
 
 export function EmptyInbox() {
   const { t } = useTranslation('sharing');

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useIsPremium } from '@/contexts/session-context';
 import { isCategoryLocked } from '@/domain/entitlements';
 import { getItem } from '@/domain/library';
-import { useAcceptEntry } from '@/hooks/use-accept-entry';
+import { useAcceptEntry } from '@/hooks/sharing/use-accept-entry';
 import { useLibrary } from '@/hooks/use-library';
 
 interface InboxEntryActionsProps {

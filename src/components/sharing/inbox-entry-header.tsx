@@ -6,7 +6,7 @@ import type { InboxEntry } from '@/api/inbox';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useGetUserName } from '@/hooks/use-connections';
+import { useGetUserName } from '@/hooks/sharing/use-connections';
 import { formatEntryAge } from '@/lib/format-entry-age';
 
 interface InboxEntryHeaderProps {

@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useToast } from '@/contexts/toast-context';
 import { formatInviteCode, getInviteLink } from '@/domain/invite-codes';
+import { useCreateInvite, useInvite } from '@/hooks/sharing/use-invite';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useCreateInvite, useInvite } from '@/hooks/use-invite';
 
 export function InviteCard() {
   const { t } = useTranslation(['sharing', 'common']);

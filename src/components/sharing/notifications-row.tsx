@@ -5,8 +5,8 @@ import { Linking, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchTrack } from '@/components/ui/switch-track';
+import { usePushSettings } from '@/hooks/sharing/use-push-settings';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { usePushSettings } from '@/hooks/use-push-settings';
 
 export function NotificationsRow() {
   const { t } = useTranslation('sharing');

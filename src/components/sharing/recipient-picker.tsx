@@ -6,7 +6,7 @@ import type { Connection } from '@/api/connections';
 import { Avatar } from '@/components/ui/avatar';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { useGetUserName } from '@/hooks/use-connections';
+import { useGetUserName } from '@/hooks/sharing/use-connections';
 import type { SendValues } from '@/schemas/sharing';
 
 interface RecipientPickerProps {

@@ -12,7 +12,7 @@ import { useUser } from '@/contexts/session-context';
 import { useSheets } from '@/contexts/sheet-context';
 import { useToast } from '@/contexts/toast-context';
 import { extractInviteCode } from '@/domain/invite-codes';
-import { useRedeemInvite } from '@/hooks/use-connections';
+import { useRedeemInvite } from '@/hooks/sharing/use-connections';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { createRedeemSchema } from '@/schemas/sharing';
 

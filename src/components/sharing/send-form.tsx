@@ -13,8 +13,8 @@ import { FormField } from '@/components/ui/form-field';
 import { useCurrentSheet } from '@/contexts/sheet-context';
 import { countCodePoints, LIMITS } from '@/domain/limits';
 import type { SendSubject } from '@/domain/send-payload';
-import { useSendForm } from '@/hooks/use-send-form';
-import { useIsOffline } from '@/hooks/use-sync-status';
+import { useSendForm } from '@/hooks/sharing/use-send-form';
+import { useIsOffline } from '@/hooks/sync/use-sync-status';
 
 interface SendFormProps {
   subject: SendSubject;

@@ -7,8 +7,8 @@ import { SendForm } from '@/components/sharing/send-form';
 import { ShareAsTextButton } from '@/components/sharing/share-as-text-button';
 import { Text } from '@/components/ui/text';
 import type { SendSubject } from '@/domain/send-payload';
-import { useConnections } from '@/hooks/use-connections';
-import { useIsOffline } from '@/hooks/use-sync-status';
+import { useConnections } from '@/hooks/sharing/use-connections';
+import { useIsOffline } from '@/hooks/sync/use-sync-status';
 
 export function SendSheet({ subject }: { subject: SendSubject }) {
   const { t } = useTranslation('sharing');

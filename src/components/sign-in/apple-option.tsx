@@ -4,7 +4,7 @@ import { ErrorText } from '@/components/common/error-text';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
-import { useIsAppleSignInAvailable, useSignInWithApple } from '@/hooks/use-sign-in';
+import { useIsAppleSignInAvailable, useSignInWithApple } from '@/hooks/sign-in/use-sign-in';
 
 export function AppleOption() {
   const { t } = useTranslation('signIn');

@@ -13,9 +13,9 @@ import { ResendButton } from '@/components/sign-in/resend-button';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useSignInWithCode } from '@/hooks/sign-in/use-sign-in';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useSignInWithCode } from '@/hooks/use-sign-in';
 import { CODE_LENGTH, findCode } from '@/schemas/sign-in';
 
 const UNUSABLE_CODE_ERRORS = ['code_expired', 'too_many_attempts'];

@@ -11,8 +11,8 @@ import { SignOutNotice } from '@/components/sign-in/sign-out-notice';
 import { Welcome } from '@/components/sign-in/welcome';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
+import { useRequestCode } from '@/hooks/sign-in/use-sign-in';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useRequestCode } from '@/hooks/use-sign-in';
 import { createEmailSchema } from '@/schemas/sign-in';
 
 interface EmailStepProps {

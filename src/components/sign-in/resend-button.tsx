@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { useRequestCode } from '@/hooks/sign-in/use-sign-in';
 import { useCountdown } from '@/hooks/use-countdown';
-import { useRequestCode } from '@/hooks/use-sign-in';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -6,8 +6,8 @@ import { Pressable } from 'react-native';
 import { getSyncCondition, SYNC_CONDITION_ICONS } from '@/components/sync/sync-condition';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useSyncStatus } from '@/hooks/sync/use-sync-status';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useSyncStatus } from '@/hooks/use-sync-status';
 import { cn } from '@/lib/cn';
 
 /** Renders nothing while sync works. It brings its own gutters, and goes under a screen's header. */

@@ -6,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { SyncStatus } from '@/hooks/use-sync-status';
+import type { SyncStatus } from '@/hooks/sync/use-sync-status';
 
 export type SyncCondition =
   'storageError' | 'rejected' | 'offline' | 'refused' | 'syncing' | 'synced';

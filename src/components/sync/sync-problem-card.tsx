@@ -16,9 +16,9 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { COLLECTION_BY_ENTITY, type Entity } from '@/domain/records';
+import type { SyncProblem } from '@/hooks/sync/use-sync-problems';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useLibrary } from '@/hooks/use-library';
-import type { SyncProblem } from '@/hooks/use-sync-problems';
 import syncText from '@/locales/en/sync.json';
 
 const ENTITY_ICONS: Partial<Record<Entity, LucideIcon>> = {

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useSyncStatus } from '@/hooks/sync/use-sync-status';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useSyncStatus } from '@/hooks/use-sync-status';
 
 export function SyncStatusCard({ onSync }: { onSync: () => Promise<void> }) {
   const { t } = useTranslation('sync');

@@ -8,8 +8,8 @@ import { useApi, useIsPremium } from '@/contexts/session-context';
 import type { CatalogIdentifier } from '@/domain/capture/links';
 import { isCategoryLocked } from '@/domain/entitlements';
 import type { Category } from '@/domain/records';
-import { usePlaceBias } from '@/hooks/use-place-bias';
-import { useIsOffline } from '@/hooks/use-sync-status';
+import { usePlaceBias } from '@/hooks/capture/use-place-bias';
+import { useIsOffline } from '@/hooks/sync/use-sync-status';
 
 const DEBOUNCE_MS = 300;
 const STALE_TIME_MS = 60_000;

@@ -19,8 +19,8 @@ import { findPersonByName } from '@/domain/people';
 import { deletePerson, mergePeople, renamePerson, unlinkPerson } from '@/domain/person-edits';
 import type { PersonPicks } from '@/domain/person-picks';
 import type { Person } from '@/domain/records';
+import { useIsConnected } from '@/hooks/sharing/use-connections';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsConnected } from '@/hooks/use-connections';
 import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 

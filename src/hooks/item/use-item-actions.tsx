@@ -10,9 +10,9 @@ import { moveItems } from '@/domain/bulk-edits';
 import { updateRecord } from '@/domain/edits';
 import { deleteItems } from '@/domain/items';
 import type { Item } from '@/domain/records';
+import { useSetItemPhoto } from '@/hooks/item/use-set-item-photo';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useGetLibrary } from '@/hooks/use-library';
-import { useSetItemPhoto } from '@/hooks/use-set-item-photo';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 
 export function useItemActions(item: Item) {

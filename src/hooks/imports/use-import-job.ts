@@ -11,8 +11,8 @@ import {
 } from '@/api/imports';
 import { queryKeys } from '@/api/query-keys';
 import { useApi } from '@/contexts/session-context';
-import { useLiveHint } from '@/hooks/use-live-hint';
-import { useSyncNow } from '@/hooks/use-sync-status';
+import { useLiveHint } from '@/hooks/sync/use-live-hint';
+import { useSyncNow } from '@/hooks/sync/use-sync-status';
 
 // Live hints report progress sooner. Polling covers a lost hint.
 const POLL_INTERVAL_MS = 2000;

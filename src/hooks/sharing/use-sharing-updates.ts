@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services-context';
-import { useConnections, useRefreshConnections } from '@/hooks/use-connections';
-import { useRefreshInbox } from '@/hooks/use-inbox';
-import { useLiveHint } from '@/hooks/use-live-hint';
-import { usePushSettings } from '@/hooks/use-push-settings';
+import { useConnections, useRefreshConnections } from '@/hooks/sharing/use-connections';
+import { useRefreshInbox } from '@/hooks/sharing/use-inbox';
+import { usePushSettings } from '@/hooks/sharing/use-push-settings';
+import { useLiveHint } from '@/hooks/sync/use-live-hint';
 
 /** Keeps the inbox, the connections and the push token current. Mount it once per account. */
 export function useSharingUpdates(): void {

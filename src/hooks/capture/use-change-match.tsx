@@ -10,10 +10,10 @@ import { useSheets } from '@/contexts/sheet-context';
 import { useToast } from '@/contexts/toast-context';
 import { changeMatch, hasOwnTitle, removeMatch } from '@/domain/capture/catalog-match';
 import type { Item } from '@/domain/records';
+import { useSavedEntryIds } from '@/hooks/capture/use-saved-entry-ids';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
-import { useSavedEntryIds } from '@/hooks/use-saved-entry-ids';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 
 /** Changes or removes the catalog match of `item`, then leaves the screen. */

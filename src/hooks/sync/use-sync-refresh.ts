@@ -1,5 +1,5 @@
+import { useSyncNow } from '@/hooks/sync/use-sync-status';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { useSyncNow } from '@/hooks/use-sync-status';
 
 /** Returns the list props that make pull to refresh run a sync. */
 export function useSyncRefresh() {

@@ -9,11 +9,11 @@ import { useSheets } from '@/contexts/sheet-context';
 import { useToast } from '@/contexts/toast-context';
 import { deleteItems } from '@/domain/items';
 import { getItem } from '@/domain/library';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
+import { useCacheEntry, useRefreshInbox } from '@/hooks/sharing/use-inbox';
+import { useSyncNow } from '@/hooks/sync/use-sync-status';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useCacheEntry, useRefreshInbox } from '@/hooks/use-inbox';
 import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
-import { useSyncNow } from '@/hooks/use-sync-status';
 
 /** The server saves an accepted entry's item. The app pulls it and opens the save sheet. */
 export function useAcceptEntry({ id, payload }: InboxEntry) {

@@ -4,8 +4,8 @@ import { NameSheet } from '@/components/common/name-sheet';
 import { useSheets } from '@/contexts/sheet-context';
 import { LIMITS } from '@/domain/limits';
 import { createRankedList } from '@/domain/ranked-lists';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 import { useApplyEdits } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { createId } from '@/lib/create-id';
 
 /** Returns a function that asks for a name and creates the list, after the paywall if needed. */

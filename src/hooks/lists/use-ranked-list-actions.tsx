@@ -13,9 +13,9 @@ import { deleteRecord, updateRecord } from '@/domain/edits';
 import { LIMITS } from '@/domain/limits';
 import { formatRankedListText } from '@/domain/ranked-lists';
 import type { Item, RankedList } from '@/domain/records';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useApplyEdits } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
 
 /** The menu of a ranked list's screen. */
 export function useRankedListActions(

@@ -8,9 +8,9 @@ import { createSend } from '@/api/sends';
 import { useApi } from '@/contexts/session-context';
 import { useToast } from '@/contexts/toast-context';
 import { toSendPayload, type SendSubject } from '@/domain/send-payload';
-import { useGetUserName, useRefreshConnections } from '@/hooks/use-connections';
+import { useGetUserName, useRefreshConnections } from '@/hooks/sharing/use-connections';
+import { useSendErrorMessage } from '@/hooks/sharing/use-send-error-message';
 import { usePreference } from '@/hooks/use-preference';
-import { useSendErrorMessage } from '@/hooks/use-send-error-message';
 import { createId } from '@/lib/create-id';
 import { createSendSchema, type SendValues } from '@/schemas/sharing';
 

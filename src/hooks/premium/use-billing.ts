@@ -6,7 +6,7 @@ import { queryKeys } from '@/api/query-keys';
 import { submitReceipt } from '@/api/subscription';
 import { useServices } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';
-import { useIsOffline } from '@/hooks/use-sync-status';
+import { useIsOffline } from '@/hooks/sync/use-sync-status';
 import type { PurchaseResult } from '@/services/billing';
 
 /** `refused` and `unverified` mean that the store gave a receipt and the server did not accept it. */

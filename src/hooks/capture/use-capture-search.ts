@@ -7,9 +7,9 @@ import {
 } from '@/domain/capture/search-plan';
 import { parseSharedContent } from '@/domain/capture/shared-content';
 import { stripQuotes, toSingleLine } from '@/domain/capture/text';
-import type { CaptureInputState } from '@/hooks/use-capture-input';
-import { useCatalogSearch } from '@/hooks/use-catalog-search';
-import { useRankedPeople } from '@/hooks/use-ranked-people';
+import type { CaptureInputState } from '@/hooks/capture/use-capture-input';
+import { useCatalogSearch } from '@/hooks/capture/use-catalog-search';
+import { useRankedPeople } from '@/hooks/capture/use-ranked-people';
 
 /** Interprets Quick Add's input and searches for it. The results decide an ambiguous "from". */
 export function useCaptureSearch({ text, category, pasted }: CaptureInputState) {

@@ -9,9 +9,9 @@ import { deleteRecord, updateRecord } from '@/domain/edits';
 import { isFolderNameTaken } from '@/domain/folders';
 import { LIMITS } from '@/domain/limits';
 import type { Folder } from '@/domain/records';
+import { usePremiumGate } from '@/hooks/premium/use-premium-gate';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
-import { usePremiumGate } from '@/hooks/use-premium-gate';
 
 /** Returns a function that gives the menu of one of the user's own folders. */
 export function useFolderActions(onDeleted?: () => void): (folder: Folder) => SheetAction[] {

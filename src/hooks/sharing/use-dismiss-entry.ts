@@ -5,8 +5,8 @@ import { useDebouncedCallback } from 'use-debounce';
 import { setEntryState, type InboxEntry, type InboxEntryState } from '@/api/inbox';
 import { useApi } from '@/contexts/session-context';
 import { useToast } from '@/contexts/toast-context';
+import { useCacheEntry, useRefreshInbox } from '@/hooks/sharing/use-inbox';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useCacheEntry, useRefreshInbox } from '@/hooks/use-inbox';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -7,8 +7,8 @@ import type { RecordEdit } from '@/domain/edits';
 import type { Item } from '@/domain/records';
 import { setItemDone, setSeasonDone } from '@/domain/seasons';
 import { markVerdictAsked, shouldAskVerdict } from '@/domain/verdicts';
+import { useReviewRequest } from '@/hooks/library/use-review-request';
 import { useApplyEdits, useGetLibrary } from '@/hooks/use-library';
-import { useReviewRequest } from '@/hooks/use-review-request';
 import { useUndoableEdits } from '@/hooks/use-undoable-edits';
 
 interface CheckOff {

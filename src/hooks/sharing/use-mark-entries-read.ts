@@ -4,7 +4,7 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { markEntriesRead, type InboxEntry } from '@/api/inbox';
 import { useApi } from '@/contexts/session-context';
-import { useRefreshInbox } from '@/hooks/use-inbox';
+import { useRefreshInbox } from '@/hooks/sharing/use-inbox';
 
 /**
  * Marks `entries` read while the screen is focused and the app is in the foreground. Returns the

@@ -6,7 +6,7 @@ import { useApi } from '@/contexts/session-context';
 import { useToast } from '@/contexts/toast-context';
 import type { Item, Person, Verdict } from '@/domain/records';
 import { toSendPayload } from '@/domain/send-payload';
-import { useSendErrorMessage } from '@/hooks/use-send-error-message';
+import { useSendErrorMessage } from '@/hooks/sharing/use-send-error-message';
 import { createId } from '@/lib/create-id';
 
 /**

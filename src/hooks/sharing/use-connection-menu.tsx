@@ -10,11 +10,11 @@ import { PersonOptionSheet } from '@/components/people/person-option-sheet';
 import { useSheets } from '@/contexts/sheet-context';
 import { useToast } from '@/contexts/toast-context';
 import { findLinkedPerson } from '@/domain/person-edits';
+import { useLinkPerson } from '@/hooks/people/use-link-person';
+import { useDeleteConnection } from '@/hooks/sharing/use-connections';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useDeleteConnection } from '@/hooks/use-connections';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useLibrary } from '@/hooks/use-library';
-import { useLinkPerson } from '@/hooks/use-link-person';
 
 /** Returns a function that opens the menu of `connection`, which the user knows as `name`. */
 export function useConnectionMenu(connection: Connection, name: string): () => void {
