@@ -11,7 +11,7 @@ from sayso.library.duplicates import DuplicateIndex, ItemIdentity
 from sayso.library.enrichment import build_match_values
 from sayso.library.ids import derive_default_folder_id
 from sayso.library.models import Item, RecommenderNote, normalize_title
-from sayso.library.seasons import add_missing_seasons
+from sayso.library.seasons import create_seasons
 from sayso.library.types import Category, ExternalSource, ItemStatus, Verdict
 from sayso.library.writer import LibraryWriter
 
@@ -61,7 +61,7 @@ class ItemDraft:
     verdict: Verdict | None = None
     created_at: datetime | None = None
     folder_id: UUID | None = None
-    id: UUID = field(default_factory=uuid4)
+    id: UUID = field(default_factory=uuid4, init=False)
     # Items that the caller knows to be different works, whatever their titles.
     excluded_item_ids: Container[UUID] = ()
     # The live item that the caller knows to be the same work, whatever its title.
@@ -96,7 +96,6 @@ def save_items(library: LibraryWriter, drafts: Sequence[ItemDraft]) -> list[Save
     noted_recommenders = {(note.item_id, note.person_id) for note in notes}
 
     results = []
-    season_counts = {}
     for draft, identity in zip(drafts, identities, strict=True):
         if draft.category == "place" and not library.is_premium:
             results.append(SaveResult("premium_required"))
@@ -107,9 +106,8 @@ def save_items(library: LibraryWriter, drafts: Sequence[ItemDraft]) -> list[Save
             item = _create_item(library, draft)
             index.add(item)
             if draft.entry and draft.entry.season_count:
-                season_counts[item] = draft.entry.season_count
+                create_seasons(library, item, draft.entry.season_count)
             results.append(SaveResult("added", item.id))
-    add_missing_seasons(library, season_counts)
     return results
 
 

@@ -26,13 +26,17 @@ def build_unseen_season_values(item: Item, seasons: Iterable[Season]) -> dict[st
     return {"done": True}
 
 
+def create_seasons(library: LibraryWriter, item: Item, season_count: int) -> None:
+    """Create the seasons of `item`, whose id is newly generated and so has no stored season."""
+    values = build_unseen_season_values(item, [])
+    for season_id, number in _derive_season_numbers(item, season_count).items():
+        library.create(Season, season_id, item_id=item.id, number=number, **values)
+
+
 def add_missing_seasons(library: LibraryWriter, season_counts: Mapping[Item, int]) -> None:
     """Create each show's seasons up to its count, except those that the user deleted."""
     numbers_by_item = {
-        item: {
-            derive_season_id(item.id, number): number
-            for number in range(1, min(season_count, MAX_SEASON_NUMBER) + 1)
-        }
+        item: _derive_season_numbers(item, season_count)
         for item, season_count in season_counts.items()
     }
     library.load(Season, chain.from_iterable(numbers_by_item.values()))
@@ -42,6 +46,11 @@ def add_missing_seasons(library: LibraryWriter, season_counts: Mapping[Item, int
         for season_id, number in numbers_by_id.items():
             if season_id not in existing_seasons:
                 library.create(Season, season_id, item_id=item.id, number=number, **values)
+
+
+def _derive_season_numbers(item: Item, season_count: int) -> dict[UUID, int]:
+    numbers = range(1, min(season_count, MAX_SEASON_NUMBER) + 1)
+    return {derive_season_id(item.id, number): number for number in numbers}
 
 
 def group_seasons(library: LibraryWriter, items: Iterable[Item]) -> dict[UUID, list[Season]]:

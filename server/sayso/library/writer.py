@@ -3,11 +3,10 @@
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator, Mapping
 from contextlib import contextmanager, suppress
-from functools import cache
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnDefault, ColumnElement, Executable, Text, and_, any_, literal, select
+from sqlalchemy import ColumnElement, Executable, Text, and_, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
@@ -18,7 +17,7 @@ from sayso.core.errors import AccountDeletedError
 from sayso.core.hints import publish_hint
 from sayso.core.runtime import Runtime
 from sayso.library import field_times
-from sayso.library.bulk_insert import insert_records
+from sayso.library.bulk_insert import attach_records, build_record, insert_records
 from sayso.library.models import LOOKUP_COLUMN_NAMES, SyncedRecord
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
@@ -27,15 +26,6 @@ RecordT = TypeVar("RecordT", bound=SyncedRecord)
 def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """Build `column = ANY(values)`, which takes one bind parameter for any number of values."""
     return column == any_(literal(list(values), ARRAY(column.type)))
-
-
-@cache
-def _get_column_defaults(model: type[SyncedRecord]) -> dict[str, object]:
-    return {
-        column.name: column.default.arg
-        for column in model.__table__.columns
-        if isinstance(column.default, ColumnDefault)
-    }
 
 
 class LibraryWriter:
@@ -100,11 +90,11 @@ class LibraryWriter:
         ]
 
     def create(self, model: type[RecordT], record_id: UUID, /, **values: object) -> RecordT:
-        version = self._advance_version()
-        initial_values = {**_get_column_defaults(model), "updated_at": self.now, **values}
+        values.update(owner_id=self.owner_id, id=record_id, version=self._advance_version())
+        values.setdefault("updated_at", self.now)
         if hasattr(model, "created_at"):
-            initial_values.setdefault("created_at", initial_values["updated_at"])
-        record = model(owner_id=self.owner_id, id=record_id, version=version, **initial_values)
+            values.setdefault("created_at", values["updated_at"])
+        record = build_record(model, values)
         self._unsaved_records[model].append(record)
         self._records[model][record_id] = record
         self._changed_fields[model][record] = {"id"}
@@ -136,6 +126,14 @@ class LibraryWriter:
         return previous_values
 
     def flush(self) -> None:
+        while self._unsaved_records:
+            model, records = self._unsaved_records.popitem()
+            insert_records(self.session, model, records)
+            attach_records(self.session, records)
+        self.session.flush()
+
+    def close(self) -> None:
+        """Flush for the last time. The new records cannot change any more, so none is attached."""
         while self._unsaved_records:
             insert_records(self.session, *self._unsaved_records.popitem())
         self.session.flush()
@@ -192,7 +190,7 @@ def open_library(session: Session, user_id: UUID) -> Iterator[LibraryWriter]:
     if library.version != user.library_version:
         user.library_version = library.version
         publish_hint(session, user_id, "library")
-    library.flush()
+    library.close()
 
 
 def update_libraries(
