@@ -8,6 +8,7 @@ from sqlalchemy import select, text
 
 from sayso.imports.models import ImportedRow
 from sayso.library.models import Item
+from sayso.library.query_plans import reuse_query_plans
 from sayso.library.writer import LibraryWriter, match_any
 
 _UPSERT_ROWS = text("""
@@ -54,4 +55,5 @@ def record_rows(library: LibraryWriter, entries: Mapping[str, tuple[str | None, 
         "owner_id": library.owner_id,
         "rows": orjson.dumps([[key, *entry] for key, entry in entries.items()]).decode(),
     }
-    library.session.execute(_UPSERT_ROWS, parameters)
+    with reuse_query_plans(library.session, len(entries)):
+        library.session.execute(_UPSERT_ROWS, parameters)

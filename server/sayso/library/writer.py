@@ -19,6 +19,7 @@ from sayso.core.runtime import Runtime
 from sayso.library import field_times
 from sayso.library.bulk_insert import attach_records, build_record, insert_records
 from sayso.library.models import LOOKUP_COLUMN_NAMES, SyncedRecord
+from sayso.library.query_plans import reuse_query_plans
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
@@ -125,18 +126,17 @@ class LibraryWriter:
             self._assign(record, {"updated_at": max(record.updated_at, edited_at)})
         return previous_values
 
-    def flush(self) -> None:
-        while self._unsaved_records:
-            model, records = self._unsaved_records.popitem()
-            insert_records(self.session, model, records)
-            attach_records(self.session, records)
-        self.session.flush()
-
-    def close(self) -> None:
-        """Flush for the last time. The new records cannot change any more, so none is attached."""
-        while self._unsaved_records:
-            insert_records(self.session, *self._unsaved_records.popitem())
-        self.session.flush()
+    def flush(self, *, is_final: bool = False) -> None:
+        """Write the pending changes. With `is_final`, the session does not track new records."""
+        insert_count = sum(map(len, self._unsaved_records.values()))
+        update_count = sum(isinstance(record, SyncedRecord) for record in self.session.dirty)
+        with reuse_query_plans(self.session, insert_count + update_count):
+            while self._unsaved_records:
+                model, records = self._unsaved_records.popitem()
+                insert_records(self.session, model, records)
+                if not is_final:
+                    attach_records(self.session, records)
+            self.session.flush()
 
     def _assign(self, record: SyncedRecord, values: Mapping[str, object]) -> dict[str, Any]:
         previous_values = {}
@@ -190,7 +190,7 @@ def open_library(session: Session, user_id: UUID) -> Iterator[LibraryWriter]:
     if library.version != user.library_version:
         user.library_version = library.version
         publish_hint(session, user_id, "library")
-    library.close()
+    library.flush(is_final=True)
 
 
 def update_libraries(
