@@ -2,6 +2,7 @@
 
 import asyncio
 import gc
+import sys
 from pathlib import Path
 from typing import Annotated
 
@@ -28,8 +29,7 @@ def load_dump(
     ] = DumpFormat.JSONL,
 ) -> None:
     """Add or update entries from downloaded files, then update the items that users saved."""
-    # Keeps the imported modules out of the many garbage collections that a load triggers.
-    gc.freeze()
+    _configure_interpreter()
     with open_runtime() as runtime:
         try:
             with _create_progress() as progress:
@@ -69,6 +69,15 @@ def fetch_catalog_artwork(
             f"postponed {report.postponed_count}."
         )
         refresh_libraries(runtime)
+
+
+def _configure_interpreter() -> None:
+    """Tune the process for a load, whose threads allocate millions of short-lived objects."""
+    gc.freeze()
+    # Above the object count of the batches in progress, which reference counting frees anyway.
+    gc.set_threshold(50_000)
+    # A writer that PostgreSQL has answered waits this long for the GIL. The default is 5 ms.
+    sys.setswitchinterval(0.001)
 
 
 def _create_progress() -> Progress:

@@ -32,7 +32,7 @@ _CURATED_FIELDS = ("title", "year", "creator", "description", "address")
 _ASSUMED_RATING_VOTES = 20
 
 
-@dataclass(kw_only=True)
+@dataclass
 class Entry:
     """A row of `catalog_entries` while it is being merged."""
 

@@ -30,7 +30,8 @@ class Spool:
 
 
 def read_batch(path: Path) -> list[Incoming]:
+    # The values are in field order. Matching parsed keys to keyword parameters is far slower.
     return [
-        Incoming(Entry(**row["entry"]), row["record_key"], row["is_enrichment"])
+        Incoming(Entry(*row["entry"].values()), row["record_key"], row["is_enrichment"])
         for row in orjson.loads(path.read_bytes())
     ]

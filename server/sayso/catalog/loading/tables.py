@@ -14,7 +14,7 @@ from sayso.catalog.loading.merging import Entry
 from sayso.catalog.loading.search_rows import build_title_rows
 from sayso.catalog.terms import MIN_TYPO_LENGTH, STEM_LENGTH, build_typo_keys
 
-_STEM_BATCH_SIZE = 10_000
+_STEM_BATCH_SIZE = 25_000
 _DETAIL_COLUMNS = ", ".join(field.name for field in fields(Entry) if field.name != "id")
 
 _SELECT_ENTRIES = text(f"""
@@ -44,7 +44,7 @@ _INSERT_STEMS = text("""
     INSERT INTO catalog_stems (typo_key, stems)
     SELECT typo_key, string_agg(stem, ' ')
     FROM unnest(CAST(:typo_keys AS integer[]), CAST(:stems AS text[])) AS added(typo_key, stem)
-    GROUP BY typo_key
+    GROUP BY typo_key ORDER BY typo_key
     ON CONFLICT (typo_key) DO UPDATE SET stems = catalog_stems.stems || ' ' || excluded.stems
 """)
 
