@@ -170,3 +170,8 @@ def test_query_that_matches_nothing_has_no_results(find_titles, query):
 def test_elided_word_matches_only_with_its_apostrophe(find_titles, query, is_found):
     # The original title is "Anatomie d'une chute".
     assert ("Anatomy of a Fall (2023)" in find_titles(query)) is is_found
+
+
+def test_category_restricts_the_results_of_several_long_words(find_titles):
+    assert "Dune (1965)" in find_titles("frank herbert", "book")
+    assert "Dune (1965)" not in find_titles("frank herbert", "movie")

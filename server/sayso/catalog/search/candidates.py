@@ -27,6 +27,8 @@ from sayso.core.read_pool import ReadPool
 # Further words cost an index scan each and narrow the result no more than a filter does.
 _MAX_INDEXED_WORDS = 3
 _MAX_TITLE_WORDS = 8
+_MIN_SELECTIVE_WORDS = 2
+_MIN_SELECTIVE_LENGTH = 4
 _YEAR = re.compile("(1[89]|20)[0-9]{2}")
 _LIKE_WILDCARD = re.compile(r"[\\%_]")
 
@@ -146,7 +148,14 @@ def _get_scope(query: SearchQuery) -> statements.Scope:
 
 
 def _list_scope_terms(query: SearchQuery) -> list[int]:
-    return [build_category_term(query.category)] if query.category in WORK_CATEGORIES else []
+    """List the category's term, unless the words are selective enough to filter by category.
+
+    A category has the longest posting list of all, which costs more to scan than a few rows.
+    """
+    long_words = {word for word in query.required_words if len(word) >= _MIN_SELECTIVE_LENGTH}
+    if query.category in WORK_CATEGORIES and len(long_words) < _MIN_SELECTIVE_WORDS:
+        return [build_category_term(query.category)]
+    return []
 
 
 def _build_scope_parameters(query: SearchQuery) -> dict[str, object]:

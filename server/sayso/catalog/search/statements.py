@@ -21,6 +21,8 @@ _MAX_SORTED_ROWS = 2000
 _MAX_SAMPLED_ROWS = 120
 _COLUMNS = "CAST(entry_id AS text), title, title_key, creator, words, popularity, lat, lng"
 _DISTANCE = "(lat - :lat) ^ 2 + ((lng - :lng) * cos(radians(:lat))) ^ 2"
+# Unlike `= ANY`, this cannot make the planner scan a whole category in the title key index.
+_CATEGORY_FILTER = "array_position(CAST(:categories AS text[]), category) IS NOT NULL"
 
 _EXACT_TITLES = f"""
     SELECT match.*
@@ -81,7 +83,7 @@ def _build_word_matches(scope: Scope, word_condition: str) -> str:
         f"""
         SELECT * FROM (
             SELECT {_COLUMNS} FROM catalog_titles
-            WHERE {tier_condition} AND {word_condition}
+            WHERE {tier_condition} AND {word_condition} AND {_CATEGORY_FILTER}
             LIMIT {_MAX_SAMPLED_ROWS if index > 0 and scope == "works" else _MAX_SORTED_ROWS}
         ) AS tier
         ORDER BY {_DISTANCE if scope == "nearby_places" else "popularity DESC"}
