@@ -1,7 +1,7 @@
 """Bulk lookups of entries by identifier and by title, for matching and for merging sources."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from typing import NamedTuple
 
 from sqlalchemy import text
@@ -51,11 +51,12 @@ _BY_TITLE_KEY = text(f"""
 
 
 def find_by_identifiers(
-    session: Session, identifiers: Iterable[str]
+    session: Session, identifiers: Collection[str]
 ) -> defaultdict[str, list[EntrySummary]]:
+    parameters = {"identifiers": format_array(set(identifiers))}
+    rows = session.execute(_BY_IDENTIFIER, parameters).all() if identifiers else []
     entries = defaultdict(list)
-    rows = session.execute(_BY_IDENTIFIER, {"identifiers": format_array(set(identifiers))})
-    for identifier, *values in rows.all():
+    for identifier, *values in rows:
         entries[identifier].append(EntrySummary._make(values))
     return entries
 
