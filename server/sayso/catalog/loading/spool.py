@@ -2,6 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from dataclasses import fields
+from operator import attrgetter
 from pathlib import Path
 
 import orjson
@@ -9,6 +11,9 @@ import orjson
 from sayso.catalog.loading.batch import Incoming
 from sayso.catalog.loading.merging import Entry
 from sayso.catalog.loading.records import get_primary_source
+
+# An array of values in field order is read back faster than an object.
+_get_entry_values = attrgetter(*(field.name for field in fields(Entry)))
 
 
 class Spool:
@@ -21,7 +26,8 @@ class Spool:
         """Write one batch for each source among `records`."""
         batches = defaultdict(list)
         for incoming in records:
-            batches[get_primary_source(incoming.entry.sources[0])].append(incoming)
+            row = _get_entry_values(incoming.entry), incoming.record_key, incoming.is_enrichment
+            batches[get_primary_source(incoming.entry.sources[0])].append(row)
         for source, batch in batches.items():
             path = self._directory / f"{self.batch_count}.json"
             path.write_bytes(orjson.dumps(batch))
@@ -30,8 +36,7 @@ class Spool:
 
 
 def read_batch(path: Path) -> list[Incoming]:
-    # The values are in field order. Matching parsed keys to keyword parameters is far slower.
     return [
-        Incoming(Entry(*row["entry"].values()), row["record_key"], row["is_enrichment"])
-        for row in orjson.loads(path.read_bytes())
+        Incoming(Entry(*values), record_key, is_enrichment)
+        for values, record_key, is_enrichment in orjson.loads(path.read_bytes())
     ]

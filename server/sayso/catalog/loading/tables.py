@@ -6,6 +6,7 @@ Rows travel as one JSON document per statement, which costs far less Python time
 from dataclasses import fields
 
 import orjson
+from psycopg.types.json import Jsonb
 from sqlalchemy import Engine, text
 from sqlalchemy.orm import Session
 
@@ -62,8 +63,8 @@ def delete_entries(session: Session, ids: list[str]) -> None:
 
 def insert_entries(session: Session, entries: list[Entry]) -> None:
     title_rows = [row for entry in entries for row in build_title_rows(entry)]
-    session.execute(_INSERT_ENTRIES, {"rows": orjson.dumps(entries).decode()})
-    session.execute(_INSERT_TITLES, {"rows": orjson.dumps(title_rows).decode()})
+    session.execute(_INSERT_ENTRIES, {"rows": Jsonb(entries, orjson.dumps)})
+    session.execute(_INSERT_TITLES, {"rows": Jsonb(title_rows, orjson.dumps)})
 
 
 def update_vocabulary(session: Session) -> None:
