@@ -108,6 +108,8 @@ test('a tap outside the save sheet keeps what was typed', async ({ user, openApp
   const page = await openApp(user);
   await openQuickAdd(page, 'poster movie');
   await clickButton(page, 'Save Poster Movie');
+  // Unlike `fill`, a click waits until the sheet has opened and accepts touches.
+  await page.getByLabel('Your note').click();
   await page.getByLabel('Your note').fill('With Mum');
   await page.getByRole('dialog').click({ position: { x: 200, y: 40 } });
 

@@ -82,18 +82,23 @@ test.describe('reordering a ranked list', () => {
     const expected = await saveList(subscriber);
     const page = await openApp(subscriber);
     await openList(page);
-    const [firstHandle, secondHandle] = [0, 1].map((index) =>
-      page.getByTestId('drag-handle').nth(index),
-    );
-    await firstHandle!.hover();
-    const { x, y, height } = (await secondHandle!.boundingBox())!;
-    await page.mouse.down();
-    // The row lifts once the press has become a drag.
-    await expect.poll(async () => (await firstHandle!.boundingBox())!.x).not.toBe(x);
+    const firstHandle = page.getByTestId('drag-handle').first();
+    const secondHandle = page.getByTestId('drag-handle').last();
+    await secondHandle.hover();
+    const { x, y, height } = (await secondHandle.boundingBox())!;
+    // The list ignores a press until it has measured its rows. A dragged row is scaled up.
+    await expect(async () => {
+      await page.mouse.up();
+      await firstHandle.hover();
+      await page.mouse.down();
+      await expect
+        .poll(async () => (await firstHandle.boundingBox())!.x, { timeout: 2_000 })
+        .toBeGreaterThan(x);
+    }).toPass({ timeout: 15_000 });
     await expect(async () => {
       await page.mouse.move(x + 20, y, { steps: 5 });
       await page.mouse.move(x + 20, y + height, { steps: 5 });
-      expect((await secondHandle!.boundingBox())!.y).toBeLessThan(y);
+      expect((await secondHandle.boundingBox())!.y).toBeLessThan(y);
     }).toPass({ timeout: 15_000 });
     await page.mouse.up();
     await expect.poll(() => pullRecords(subscriber)).toMatchObject(expected);
