@@ -28,7 +28,7 @@ from sayso.catalog.loading.records import SourceRecord, get_primary_source
 from sayso.catalog.loading.report import LoadReport
 from sayso.catalog.loading.sources import SourceKey, SourceStatistics
 from sayso.catalog.loading.spool import Spool, read_batch
-from sayso.catalog.loading.tables import update_vocabulary, vacuum_search_tables
+from sayso.catalog.loading.tables import update_vocabulary, vacuum_catalog_tables
 from sayso.catalog.readers.context import ReadContext
 from sayso.catalog.readers.formats import READERS, DumpFormat
 from sayso.core.runtime import Runtime
@@ -67,7 +67,8 @@ def load_catalog(
             with runtime.transaction() as session:
                 session.execute(_LOAD_SETTINGS)
                 update_vocabulary(session)
-            vacuum_search_tables(runtime.engine)
+    # VACUUM would skip every row written since the lock's transaction began.
+    vacuum_catalog_tables(runtime.engine)
     return context.report
 
 

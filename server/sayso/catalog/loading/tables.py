@@ -79,7 +79,9 @@ def update_vocabulary(session: Session) -> None:
         session.execute(_INSERT_STEMS, parameters)
 
 
-def vacuum_search_tables(engine: Engine) -> None:
-    """Merge the GIN pending lists, which every search would scan, and reclaim replaced rows."""
+def vacuum_catalog_tables(engine: Engine) -> None:
+    """Merge the GIN pending lists, reclaim replaced rows, and enable index-only scans."""
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        connection.execute(text("VACUUM (TRUNCATE false) catalog_titles, catalog_stems"))
+        connection.execute(
+            text("VACUUM (TRUNCATE false) catalog_entries, catalog_titles, catalog_stems")
+        )
