@@ -16,6 +16,7 @@ from sayso.auth import router as auth
 from sayso.auth.dependencies import authenticate_request
 from sayso.auth.email_verifier import EmailVerifier
 from sayso.catalog import router as catalog
+from sayso.catalog.search import router as search
 from sayso.core import health
 from sayso.core.body_limit import BodyLimitMiddleware
 from sayso.core.error_handlers import register_error_handlers
@@ -91,6 +92,8 @@ def build_routes() -> FastAPI:
         responses=describe_errors(BodyTooLargeError, ServiceUnavailableError),
         openapi_url=f"{API_PREFIX}/openapi.json",
         docs=None,
+        # A span would record the query string, which holds search text and coordinates.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     private_router = APIRouter(
         dependencies=[Depends(authenticate_request)],
@@ -98,7 +101,8 @@ def build_routes() -> FastAPI:
     )
     for router in PRIVATE_ROUTERS:
         private_router.include_router(router)
-    for router in (*PUBLIC_ROUTERS, private_router):
+    # Routes are tried in order, and search is requested on every keystroke.
+    for router in (search.router, *PUBLIC_ROUTERS, private_router):
         app.include_router(router, prefix=API_PREFIX)
     return app
 

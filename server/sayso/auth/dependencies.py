@@ -1,24 +1,43 @@
-"""The FastAPI dependency that authenticates a request."""
+"""The FastAPI dependencies that authenticate a request."""
 
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from sayso.auth.session_reader import SessionReader
 from sayso.auth.sessions import AuthenticatedUser, authenticate_token
+from sayso.auth.tokens import verify_token
 from sayso.core.errors import SessionExpiredError
 from sayso.core.runtime import CurrentRuntime
 
-bearer_scheme = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
 async def authenticate_request(
-    runtime: CurrentRuntime,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    runtime: CurrentRuntime, credentials: BearerCredentials
 ) -> AuthenticatedUser:
+    return await authenticate_token(runtime, _require_token(credentials))
+
+
+async def open_session_reader(
+    runtime: CurrentRuntime, credentials: BearerCredentials
+) -> AsyncIterator[SessionReader]:
+    """Authenticate a read-only route. No response is sent before its session is checked."""
+    claims = verify_token(runtime.settings, _require_token(credentials))
+    reader = SessionReader(runtime.read_pool, claims)
+    yield reader
+    await reader.require_session()
+
+
+def _require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise SessionExpiredError
-    return await authenticate_token(runtime, credentials.credentials)
+    return credentials.credentials
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_request)]
+CurrentSessionReader = Annotated[SessionReader, Depends(open_session_reader, scope="function")]

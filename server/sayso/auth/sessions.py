@@ -1,25 +1,23 @@
-"""Issues and checks session tokens."""
+"""Starts device sessions and resolves them to users."""
 
 import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import lru_cache
 from uuid import UUID
 
-import jwt
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from sayso.accounts.models import DeletedAccount, User, is_premium_active
 from sayso.auth.models import DeviceSession
+from sayso.auth.tokens import TokenClaims, sign_token, verify_token
 from sayso.core.clock import get_current_time
 from sayso.core.errors import AccountDeletedError, SessionExpiredError
+from sayso.core.read_pool import ReadPool
 from sayso.core.runtime import Runtime
 from sayso.core.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=365)
-TOKEN_ALGORITHM = "HS256"
-TOKEN_ISSUER = "sayso"
 
 _AUTHENTICATION_QUERY = (
     select(
@@ -63,40 +61,28 @@ def start_session(session: Session, settings: Settings, user_id: UUID) -> str:
     )
     session.add(device_session)
     session.flush()
-    claims = {
-        "iss": TOKEN_ISSUER,
-        "sub": str(user_id),
-        "sid": str(device_session.id),
-        "exp": device_session.expires_at,
-    }
-    return jwt.encode(claims, _load_key(settings.require_secret_key()), TOKEN_ALGORITHM)
+    return sign_token(settings, TokenClaims(user_id, device_session.id, device_session.expires_at))
 
 
 async def authenticate_token(runtime: Runtime, token: str) -> AuthenticatedUser:
-    """Resolve `token` in one query. Raise SessionExpiredError or AccountDeletedError."""
-    try:
-        claims = jwt.decode(
-            token,
-            _load_key(runtime.settings.require_secret_key()),
-            algorithms=[TOKEN_ALGORITHM],
-            issuer=TOKEN_ISSUER,
-            options={"require": ["exp", "sub", "sid"]},
-        )
-    except jwt.InvalidTokenError:
-        raise SessionExpiredError from None
+    return await fetch_session_user(runtime.read_pool, verify_token(runtime.settings, token))
 
-    rows = await runtime.read_pool.fetch_rows(_AUTHENTICATION_QUERY, {"session_id": claims["sid"]})
-    if rows:
-        return AuthenticatedUser(*rows[0])
-    digest = hash_user_id(UUID(claims["sub"]))
-    is_deleted = await runtime.read_pool.fetch_rows(_TOMBSTONE_QUERY, {"digest": digest})
-    raise AccountDeletedError if is_deleted else SessionExpiredError
+
+async def fetch_session_user(pool: ReadPool, claims: TokenClaims) -> AuthenticatedUser:
+    """Resolve `claims` in one query. Raise SessionExpiredError or AccountDeletedError."""
+    rows = await pool.fetch_rows(_AUTHENTICATION_QUERY, {"session_id": claims.session_id})
+    if not rows:
+        raise await fetch_revocation_error(pool, claims)
+    return AuthenticatedUser(*rows[0])
+
+
+async def fetch_revocation_error(
+    pool: ReadPool, claims: TokenClaims
+) -> AccountDeletedError | SessionExpiredError:
+    """Return the error that tells why the session of `claims` no longer exists."""
+    is_deleted = await pool.fetch_rows(_TOMBSTONE_QUERY, {"digest": hash_user_id(claims.user_id)})
+    return AccountDeletedError() if is_deleted else SessionExpiredError()
 
 
 def hash_user_id(user_id: UUID) -> bytes:
     return hashlib.sha256(user_id.bytes).digest()
-
-
-@lru_cache(maxsize=1)
-def _load_key(secret: str) -> jwt.Key:
-    return jwt.Key.load(secret, TOKEN_ALGORITHM)

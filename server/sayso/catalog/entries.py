@@ -2,7 +2,6 @@
 
 from collections.abc import Iterable, Sequence
 from contextlib import suppress
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import text
@@ -13,12 +12,15 @@ from sayso.catalog.schemas import CatalogResult
 
 ARTWORK_PATH_PREFIX = "/api/v1/catalog/artwork/"
 
-RESULTS_STATEMENT = text(f"""
-    SELECT CAST(id AS text) AS id, category, title, year, creator,
-        '{ARTWORK_PATH_PREFIX}' || artwork_name AS artwork_url, description, rating, rating_source,
-        trailer_url, season_count, address, lat, lng
-    FROM catalog_entries WHERE id = ANY(CAST(:ids AS uuid[]))
-""")
+# The columns of `catalog_entries` for the fields of CatalogResult, in their order.
+RESULT_COLUMNS = f"""
+    CAST(id AS text), category, title, year, creator, '{ARTWORK_PATH_PREFIX}' || artwork_name,
+    description, rating, rating_source, trailer_url, season_count, address, lat, lng
+"""
+_FIELD_NAMES = list(CatalogResult.model_fields)
+_SELECT_RESULTS = text(
+    f"SELECT {RESULT_COLUMNS} FROM catalog_entries WHERE id = ANY(CAST(:ids AS uuid[]))"
+)
 
 
 def get_entries(session: Session, ids: Iterable[str]) -> dict[str, CatalogResult]:
@@ -32,13 +34,10 @@ def get_entries(session: Session, ids: Iterable[str]) -> dict[str, CatalogResult
 
 def fetch_results(session: Session, ids: list[str]) -> dict[str, CatalogResult]:
     """Return the entries by id. Each of `ids` must be a well-formed UUID."""
-    rows = session.execute(RESULTS_STATEMENT, {"ids": format_array(ids)}).all() if ids else []
-    return parse_results(rows)
+    rows = session.execute(_SELECT_RESULTS, {"ids": format_array(ids)}).all() if ids else []
+    return {result.id: result for result in map(parse_result, rows)}
 
 
-def parse_results(rows: Iterable[Sequence[Any]]) -> dict[str, CatalogResult]:
-    """Convert the rows of RESULTS_STATEMENT, whose columns are in the order of the fields."""
-    names = list(CatalogResult.model_fields)
-    return {
-        row[0]: CatalogResult.model_validate(dict(zip(names, row, strict=True))) for row in rows
-    }
+def parse_result(row: Sequence[object]) -> CatalogResult:
+    """Convert a row of RESULT_COLUMNS."""
+    return CatalogResult.model_validate(dict(zip(_FIELD_NAMES, row, strict=True)))

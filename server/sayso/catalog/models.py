@@ -20,7 +20,10 @@ TIER_CONDITIONS = tuple(
     f"category <> 'place' AND popularity < {upper} AND popularity >= {lower}"
     for upper, lower in pairwise((1000, *TIER_THRESHOLDS, 0))
 )
+# An entry that no source ranks scores less than this.
+MIN_RANKED_POPULARITY = 18
 PLACE_CONDITION = "category = 'place'"
+RANKED_PLACE_CONDITION = f"{PLACE_CONDITION} AND popularity >= {MIN_RANKED_POPULARITY}"
 
 # Compares bytes, which is faster than any locale and makes a prefix a range.
 _BinaryText = Text(collation="C")
@@ -80,7 +83,11 @@ class CatalogTitle(Base):
                 postgresql_using="gin",
                 postgresql_where=text(condition),
             )
-            for name, condition in (*enumerate(TIER_CONDITIONS), ("places", PLACE_CONDITION))
+            for name, condition in (
+                *enumerate(TIER_CONDITIONS),
+                ("places", PLACE_CONDITION),
+                ("ranked_places", RANKED_PLACE_CONDITION),
+            )
         ),
     )
 

@@ -9,44 +9,13 @@ from sayso.catalog.credits import list_credits
 from sayso.catalog.entries import get_entries
 from sayso.catalog.matching import find_identified_entry
 from sayso.catalog.models import CatalogSource
-from sayso.catalog.schemas import (
-    CatalogResults,
-    Category,
-    SourceCredit,
-    SourceCredits,
-)
-from sayso.catalog.search.query import Location
-from sayso.catalog.search.service import search_entries
-from sayso.core.errors import InvalidRequestError, NotFoundError, describe_errors
+from sayso.catalog.schemas import CatalogResults, SourceCredit, SourceCredits
+from sayso.core.errors import NotFoundError, describe_errors
 from sayso.core.runtime import CurrentRuntime
 from sayso.core.schemas import Text
 
 router = APIRouter(tags=["catalog"])
 public_router = APIRouter(tags=["catalog"])
-
-QueryText = Annotated[Text, Query(min_length=1, max_length=200)]
-
-
-@router.get("/catalog/search")
-async def search_catalog(
-    runtime: CurrentRuntime, query: QueryText, category: Category | None = None
-) -> CatalogResults:
-    """Search one category, or without `category` all of them except places."""
-    return CatalogResults(results=await search_entries(runtime.read_pool, query, category))
-
-
-@router.get("/places/search")
-async def search_places(
-    runtime: CurrentRuntime,
-    query: QueryText,
-    lat: Annotated[float | None, Query(ge=-90, le=90)] = None,
-    lng: Annotated[float | None, Query(ge=-180, le=180)] = None,
-) -> CatalogResults:
-    """Search places by name and address. `lat` and `lng` favor nearby ones and are not stored."""
-    location = None if lat is None or lng is None else Location(lat, lng)
-    if location is None and lat != lng:
-        raise InvalidRequestError("lat and lng must be given together.")
-    return CatalogResults(results=await search_entries(runtime.read_pool, query, "place", location))
 
 
 @router.get("/catalog/lookup")

@@ -1,8 +1,13 @@
+from datetime import timedelta
+
 import jwt
 import pytest
 from sqlalchemy import delete
 
 from sayso.accounts.models import User
+from sayso.auth import tokens
+from sayso.auth.sessions import SESSION_LIFETIME
+from sayso.core.clock import get_current_time
 from tests.support.responses import get_error
 
 
@@ -30,6 +35,14 @@ def test_token_with_invalid_claims_is_refused(client, account, settings, claims)
     token = sign_again(account.token, settings.require_secret_key(), **claims)
 
     assert get_error(get_account(client, token)) == (401, "session_expired")
+
+
+def test_token_that_was_accepted_before_is_refused_after_it_expires(account, monkeypatch):
+    account.client.get("/account").raise_for_status()
+    expired_at = get_current_time() + SESSION_LIFETIME + timedelta(seconds=1)
+    monkeypatch.setattr(tokens, "get_current_time", lambda: expired_at)
+
+    assert get_error(account.client.get("/account")) == (401, "session_expired")
 
 
 def test_token_signed_with_another_secret_is_refused(client, account):

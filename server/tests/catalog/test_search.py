@@ -23,6 +23,7 @@ OBSCURE_TITLES = [
         "Tarantino",
     ),
     *("L'Avventura Nuova", "Rocky II", "÷", "100% Wolf", "M*A*S*H Bloopers", "Брат"),
+    *("Heaven Sent", "Heavy Rain", "Heavy Water"),
 ]
 
 
@@ -175,3 +176,8 @@ def test_elided_word_matches_only_with_its_apostrophe(find_titles, query, is_fou
 def test_category_restricts_the_results_of_several_long_words(find_titles):
     assert "Dune (1965)" in find_titles("frank herbert", "book")
     assert "Dune (1965)" not in find_titles("frank herbert", "movie")
+
+
+def test_titles_that_begin_with_the_query_precede_a_title_one_typo_away(find_titles):
+    titles = find_titles("heav")
+    assert titles.index("Heaven Sent (1961)") < titles.index("Heat (1995)")

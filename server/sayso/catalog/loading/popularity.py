@@ -9,11 +9,11 @@ from collections import Counter
 from collections.abc import Mapping
 
 from sayso.catalog.credits import STARTER_SOURCE
+from sayso.catalog.models import MIN_RANKED_POPULARITY
 
 # Leaves the top of the scale to the starter catalog, whose titles are chosen for being well known.
 _DUMP_RANK_OFFSET = 30
 _BUCKETS_PER_E_FOLD = 200
-_MIN_RANKED_SCORE = 18
 
 
 def compute_bucket(popularity: float) -> int:
@@ -40,4 +40,4 @@ class PopularityScale:
     def _score_rank(self, rank: float) -> float:
         if self._source == STARTER_SOURCE:
             return 100 - 9 * math.log10(rank)
-        return max(100 - 14 * math.log10(rank + _DUMP_RANK_OFFSET), _MIN_RANKED_SCORE)
+        return max(100 - 14 * math.log10(rank + _DUMP_RANK_OFFSET), MIN_RANKED_POPULARITY)

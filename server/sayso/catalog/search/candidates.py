@@ -9,7 +9,7 @@ from sqlalchemy import TextClause
 
 from sayso.catalog.arrays import format_array
 from sayso.catalog.models import WORK_CATEGORIES
-from sayso.catalog.normalization import build_title_key
+from sayso.catalog.normalization import build_title_key, strip_article
 from sayso.catalog.search import statements
 from sayso.catalog.search.query import SearchQuery
 from sayso.catalog.terms import (
@@ -22,7 +22,7 @@ from sayso.catalog.terms import (
     build_typo_probes,
     build_word_term,
 )
-from sayso.core.read_pool import ReadPool
+from sayso.core.read_pool import RowReader
 
 # Further words cost an index scan each and narrow the result no more than a filter does.
 _MAX_INDEXED_WORDS = 3
@@ -42,9 +42,14 @@ class Candidate(NamedTuple):
     popularity: float
     lat: float | None
     lng: float | None
+    result_row: tuple[object, ...]
+    """The entry's RESULT_COLUMNS."""
 
 
-async def fetch_direct_candidates(pool: ReadPool, query: SearchQuery) -> list[Candidate]:
+_TITLE_COLUMN_COUNT = Candidate._fields.index("result_row")
+
+
+async def fetch_direct_candidates(reader: RowReader, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` as typed, or as a whole with one typo."""
     text = query.title_key
     allows_typo = len(text) >= MIN_TYPO_LENGTH and not _LIKE_WILDCARD.search(text)
@@ -52,6 +57,7 @@ async def fetch_direct_candidates(pool: ReadPool, query: SearchQuery) -> list[Ca
     parameters = {
         **_build_scope_parameters(query),
         "title_key": query.title_key,
+        "article": query.text.removesuffix(strip_article(query.text)),
         "title_keys": _list_possible_title_keys(query),
         "typo_probes": [probe for length in lengths for probe in build_typo_probes(text, length)],
         "typo_patterns": build_typo_patterns(text) if allows_typo else [],
@@ -59,12 +65,12 @@ async def fetch_direct_candidates(pool: ReadPool, query: SearchQuery) -> list[Ca
         "word_patterns": [f"% {_LIKE_WILDCARD.sub('_', word)}%" for word in query.required_words],
     }
     statement = statements.build_direct_statement(_get_scope(query))
-    return await _fetch_candidates(pool, statement, parameters)
+    return await _fetch_candidates(reader, statement, parameters)
 
 
-async def fetch_relaxed_candidates(pool: ReadPool, query: SearchQuery) -> list[Candidate]:
+async def fetch_relaxed_candidates(reader: RowReader, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` with a word corrected or its last words dropped."""
-    term_groups = await _build_corrected_term_groups(pool, _select_indexed_words(query))
+    term_groups = await _build_corrected_term_groups(reader, _select_indexed_words(query))
     term_groups += [[term] for term in _list_scope_terms(query)]
     word_counts = range(1, min(len(query.words), _MAX_TITLE_WORDS))
     parameters = {
@@ -73,17 +79,20 @@ async def fetch_relaxed_candidates(pool: ReadPool, query: SearchQuery) -> list[C
         "title_keys": [build_title_key(" ".join(query.words[:count])) for count in word_counts],
     }
     statement = statements.build_relaxed_statement(_get_scope(query), len(term_groups))
-    return await _fetch_candidates(pool, statement, parameters)
+    return await _fetch_candidates(reader, statement, parameters)
 
 
 async def _fetch_candidates(
-    pool: ReadPool, statement: TextClause, parameters: dict[str, object]
+    reader: RowReader, statement: TextClause, parameters: dict[str, object]
 ) -> list[Candidate]:
     values = {
         name: format_array(value) if isinstance(value, list) else value
         for name, value in parameters.items()
     }
-    return list(map(Candidate._make, await pool.fetch_rows(statement, values)))
+    rows = await reader.fetch_rows(statement, values)
+    return [
+        Candidate._make((*row[:_TITLE_COLUMN_COUNT], row[_TITLE_COLUMN_COUNT:])) for row in rows
+    ]
 
 
 def _list_possible_title_keys(query: SearchQuery) -> list[str]:
@@ -103,7 +112,7 @@ def _select_indexed_words(query: SearchQuery) -> list[str]:
     return [word for word in words if len(word) > 1 or len(words[0]) < STEM_LENGTH]
 
 
-async def _build_corrected_term_groups(pool: ReadPool, words: list[str]) -> list[list[int]]:
+async def _build_corrected_term_groups(reader: RowReader, words: list[str]) -> list[list[int]]:
     """Return for each of `words` its own term and the terms of the stems one edit from it."""
     spellings = {word: _list_stem_spellings(word) for word in words}
     probes = [
@@ -113,7 +122,7 @@ async def _build_corrected_term_groups(pool: ReadPool, words: list[str]) -> list
         for probe in build_typo_probes(spelling, length)
     ]
     parameters = {"typo_probes": format_array(set(probes))}
-    rows = await pool.fetch_rows(statements.SIMILAR_STEMS, parameters)
+    rows = await reader.fetch_rows(statements.SIMILAR_STEMS, parameters)
     joined_stems = "".join(f" {stems}" for (stems,) in rows)
     stems = joined_stems.split()
     # The last word of a query may be incomplete, so a prefix of a stem counts as known.

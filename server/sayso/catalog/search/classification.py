@@ -29,13 +29,19 @@ class MatchKind(IntEnum):
     FIRST_WORD = 48
     CREATOR = 46
     FIRST_WORD_PREFIX = 42
+    ABBREVIATED_FIRST_WORDS = 40
+    """The beginnings of the title's first words, as in "shaw redem"."""
     TITLE_WITHOUT_TYPED_ARTICLE = 35
+    CREATOR_WORD = 32
+    """One word of a longer name."""
     MISSPELLED_TITLE = 30
     TITLE_PREFIX_IGNORING_SPACES = 26
     TITLE_PHRASE = 25
     WORDS = 12
     MISSPELLED_WORDS = -10
     TITLE_WITH_UNKNOWN_WORDS = -20
+    UNLIKELY_TYPO = -45
+    """A misspelled title, for a query that also begins several titles."""
 
 
 def classify_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:
@@ -73,7 +79,12 @@ def _classify_other_match(query: SearchQuery, candidate: Candidate) -> MatchKind
     if compact_title == query.compact_text:
         return MatchKind.TITLE_VARIANT
     if f" {query.text} " in f" {candidate.creator} " and query.text not in OPTIONAL_WORDS:
-        return MatchKind.CREATOR
+        is_whole_name = query.text == strip_article(candidate.creator)
+        return (
+            MatchKind.CREATOR if is_whole_name or len(query.words) > 1 else MatchKind.CREATOR_WORD
+        )
+    if not missing_words and _abbreviates_first_words(query, candidate):
+        return MatchKind.ABBREVIATED_FIRST_WORDS
     if _is_one_edit_apart(query.title_key, candidate.title_key) or _is_one_edit_apart(
         query.compact_text, compact_title
     ):
@@ -99,6 +110,14 @@ def _has_word(candidate: Candidate, word: str) -> bool:
     if word.isdigit() and len(word) <= 2:
         return f" {word} " in f"{candidate.words} " or f" {word}" in f" {candidate.title}"
     return f" {word}" in candidate.words
+
+
+def _abbreviates_first_words(query: SearchQuery, candidate: Candidate) -> bool:
+    typed_words = strip_article(query.text).split()
+    title_words = strip_article(candidate.title).split()
+    return 1 < len(typed_words) <= len(title_words) and all(
+        map(str.startswith, title_words, typed_words)
+    )
 
 
 def _matches_only_elision(query: SearchQuery, candidate: Candidate) -> bool:

@@ -15,7 +15,10 @@ _WHOLE_TITLE_KINDS = {
     MatchKind.TITLE_WITH_CREATOR_OR_YEAR,
     MatchKind.TITLE_VARIANT,
 }
+_COMPLETION_KINDS = {MatchKind.FIRST_WORDS, MatchKind.FIRST_WORD, MatchKind.FIRST_WORD_PREFIX}
 _COVERAGE_BONUS = 15
+# A query that begins this many titles is more likely unfinished than misspelled.
+_UNFINISHED_QUERY_MIN_COMPLETIONS = 3
 _BROAD_QUERY_MAX_LENGTH = 4
 _BROAD_QUERY_MIN_MATCHES = 10
 _BROAD_QUERY_MAX_BONUS = 58
@@ -38,12 +41,13 @@ def select_matches(query: SearchQuery, candidates: Iterable[Candidate]) -> list[
     ]
 
 
-def rank_matches(query: SearchQuery, matches: list[Match]) -> list[str]:
-    """Return the entry ids of `matches`, best first.
+def rank_matches(query: SearchQuery, matches: list[Match]) -> list[Candidate]:
+    """Return one candidate for each entry of `matches`, best first.
 
     The best match of a whole title leads however obscure it is, unless the query is a short,
     common word or is ranked by distance.
     """
+    matches = _demote_unlikely_typos(matches)
     is_broad = _is_broad_query(query, matches)
     ranked = sorted(
         matches,
@@ -52,7 +56,19 @@ def rank_matches(query: SearchQuery, matches: list[Match]) -> list[str]:
     if query.location is None and not is_broad:
         leader = next((match for match in ranked if match.kind in _WHOLE_TITLE_KINDS), None)
         ranked = [leader, *ranked] if leader else ranked
-    return list(dict.fromkeys(match.candidate.entry_id for match in ranked))
+    return list({candidate.entry_id: candidate for _, candidate in ranked}.values())
+
+
+def _demote_unlikely_typos(matches: list[Match]) -> list[Match]:
+    completion_count = sum(match.kind in _COMPLETION_KINDS for match in matches)
+    if completion_count < _UNFINISHED_QUERY_MIN_COMPLETIONS:
+        return matches
+    return [
+        match._replace(kind=MatchKind.UNLIKELY_TYPO)
+        if match.kind is MatchKind.MISSPELLED_TITLE
+        else match
+        for match in matches
+    ]
 
 
 def _is_broad_query(query: SearchQuery, matches: list[Match]) -> bool:
@@ -87,7 +103,7 @@ def _compute_coverage(query: SearchQuery, match: Match) -> float:
     """Return how much of the title the query covers, from 0 to 1."""
     if match.kind in _WHOLE_TITLE_KINDS:
         return 1
-    if match.kind is MatchKind.CREATOR:
+    if match.kind in (MatchKind.CREATOR, MatchKind.CREATOR_WORD):
         return 0.5
     lengths = len(query.title_key), len(match.candidate.title_key)
     return min(lengths) / max(lengths)

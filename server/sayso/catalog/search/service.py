@@ -1,33 +1,29 @@
 """The entry point of catalog and place search."""
 
-from sayso.catalog.arrays import format_array
-from sayso.catalog.entries import RESULTS_STATEMENT, parse_results
+from sayso.catalog.entries import parse_result
 from sayso.catalog.schemas import CatalogResult
 from sayso.catalog.search.candidates import fetch_direct_candidates, fetch_relaxed_candidates
 from sayso.catalog.search.classification import MatchKind
 from sayso.catalog.search.query import Location, SearchQuery, parse_query
 from sayso.catalog.search.ranking import Match, rank_matches, select_matches
-from sayso.core.read_pool import ReadPool
+from sayso.catalog.search.statements import RESULT_LIMIT
+from sayso.core.read_pool import RowReader
 
-RESULT_LIMIT = 20
 _MIN_WORD_MATCHES = 3
 
 
 async def search_entries(
-    pool: ReadPool, text: str, category: str | None = None, location: Location | None = None
+    reader: RowReader, text: str, category: str | None = None, location: Location | None = None
 ) -> list[CatalogResult]:
     """Return the best entries for `text`. `location` biases a search of the category "place"."""
     query = parse_query(text, category, location)
     if not query.words:
         return []
-    matches = select_matches(query, await fetch_direct_candidates(pool, query))
+    matches = select_matches(query, await fetch_direct_candidates(reader, query))
     if _needs_relaxed_search(query, matches):
-        matches += select_matches(query, await fetch_relaxed_candidates(pool, query))
-    entry_ids = rank_matches(query, matches)[:RESULT_LIMIT]
-    results = parse_results(
-        await pool.fetch_rows(RESULTS_STATEMENT, {"ids": format_array(entry_ids)})
-    )
-    return [results[entry_id] for entry_id in entry_ids if entry_id in results]
+        matches += select_matches(query, await fetch_relaxed_candidates(reader, query))
+    candidates = rank_matches(query, matches)[:RESULT_LIMIT]
+    return [parse_result(candidate.result_row) for candidate in candidates]
 
 
 def _needs_relaxed_search(query: SearchQuery, matches: list[Match]) -> bool:

@@ -1,7 +1,8 @@
-"""The SQL that fetches search candidates from `catalog_titles`.
+"""The SQL that fetches search candidates from `catalog_titles`, together with their entries.
 
 Every branch has a small LIMIT and its own index, so the cost of a query does not grow with the
-number of titles that match it. The statements rely on the planner settings of `ReadPool`:
+number of titles that match it. PostgreSQL runs the branches of a union in order and skips the
+rest once the union's LIMIT is met. The statements rely on the planner settings of `ReadPool`:
 planning them takes longer than running them, and a LIMIT invites a sequential scan.
 """
 
@@ -10,19 +11,25 @@ from typing import Literal
 
 from sqlalchemy import TextClause, text
 
-from sayso.catalog.models import PLACE_CONDITION, TIER_CONDITIONS
+from sayso.catalog.entries import RESULT_COLUMNS
+from sayso.catalog.models import PLACE_CONDITION, RANKED_PLACE_CONDITION, TIER_CONDITIONS
 from sayso.catalog.terms import CELL_SIZES
 
 Scope = Literal["works", "places", "nearby_places"]
 
-WORD_MATCH_LIMIT = 30
+RESULT_LIMIT = 20
 _MAX_SORTED_ROWS = 2000
-# Hundreds of matches among the less popular works only fill up the results, so a sample will do.
-_MAX_SAMPLED_ROWS = 120
-_COLUMNS = "CAST(entry_id AS text), title, title_key, creator, words, popularity, lat, lng"
+# Hundreds of matches among the obscure titles only fill up the results, so a sample will do.
+_MAX_SAMPLED_ROWS = 60
+_MAX_SORTED_COMPLETIONS = 200
+_COLUMNS = "entry_id, title, title_key, creator, words, popularity, lat, lng"
 _DISTANCE = "(lat - :lat) ^ 2 + ((lng - :lng) * cos(radians(:lat))) ^ 2"
 # Unlike `= ANY`, this cannot make the planner scan a whole category in the title key index.
 _CATEGORY_FILTER = "array_position(CAST(:categories AS text[]), category) IS NOT NULL"
+# A title key has no article, so the one that the query begins with is compared separately.
+_ARTICLE_FILTER = "starts_with(title, :article)"
+# Keeps the branches after _TITLE_COMPLETIONS from filling their LIMIT with its rows again.
+_NO_COMPLETION_FILTER = f"NOT (starts_with(title_key, :title_key) AND {_ARTICLE_FILTER})"
 
 _EXACT_TITLES = f"""
     SELECT match.*
@@ -34,21 +41,31 @@ _EXACT_TITLES = f"""
             ORDER BY popularity DESC LIMIT :title_limit
         ) AS match
 """
+# Sorts the keys in the index, so that only the rows of the most popular ones are read.
 _TITLE_COMPLETIONS = f"""
     SELECT match.*
-    FROM unnest(CAST(:categories AS text[])) AS scope(category),
-        LATERAL (
-            SELECT {_COLUMNS} FROM catalog_titles
-            WHERE category = scope.category
-                AND title_key > :title_key AND title_key < :title_key || chr(1114111)
-            ORDER BY title_key LIMIT :title_limit
-        ) AS match
+    FROM (
+        SELECT scope.category, completion.*
+        FROM unnest(CAST(:categories AS text[])) AS scope(category),
+            LATERAL (
+                SELECT DISTINCT title_key, popularity FROM catalog_titles
+                WHERE category = scope.category
+                    AND title_key > :title_key AND title_key < :title_key || chr(1114111)
+                ORDER BY title_key, popularity DESC LIMIT {_MAX_SORTED_COMPLETIONS}
+            ) AS completion
+        ORDER BY popularity DESC, length(title_key)
+    ) AS best, LATERAL (
+        SELECT {_COLUMNS} FROM catalog_titles
+        WHERE (category, title_key, popularity) = (best.category, best.title_key, best.popularity)
+            AND {_ARTICLE_FILTER}
+        LIMIT :title_limit
+    ) AS match
 """
 _MISSPELLED_TITLES = f"""
     SELECT {_COLUMNS} FROM (
         SELECT * FROM catalog_titles WHERE typo_keys && CAST(:typo_probes AS integer[]) OFFSET 0
     ) AS title
-    WHERE category = ANY(CAST(:categories AS text[]))
+    WHERE {_CATEGORY_FILTER} AND {_NO_COMPLETION_FILTER}
         AND title_key LIKE ANY(CAST(:typo_patterns AS text[]))
     ORDER BY popularity DESC LIMIT 10
 """
@@ -60,53 +77,72 @@ SIMILAR_STEMS = text(
 
 @cache
 def build_direct_statement(scope: Scope) -> TextClause:
-    """Build the statement for titles that equal, continue, resemble or contain the query."""
-    word_condition = (
+    """Build the statement for titles that equal, contain, continue or resemble the query."""
+    condition = (
         "terms @> CAST(:terms AS integer[]) AND words LIKE ALL(CAST(:word_patterns AS text[]))"
     )
-    word_matches = _build_word_matches(scope, word_condition)
-    return text(_build_union([_EXACT_TITLES, _TITLE_COMPLETIONS, _MISSPELLED_TITLES, word_matches]))
+    obscure_tiers = _build_obscure_tiers(scope, f"{condition} AND {_NO_COMPLETION_FILTER}")
+    return _build_statement(
+        _EXACT_TITLES,
+        _build_limited_union(*_build_prominent_tiers(scope, condition)),
+        _build_limited_union(_TITLE_COMPLETIONS, _MISSPELLED_TITLES, *obscure_tiers),
+    )
 
 
 @cache
 def build_relaxed_statement(scope: Scope, group_count: int) -> TextClause:
     """Build the statement for titles that have a term of each group or equal part of the query."""
-    word_condition = " AND ".join(
+    condition = " AND ".join(
         f"terms && CAST(:term_group_{index} AS integer[])" for index in range(group_count)
     )
-    return text(_build_union([_EXACT_TITLES, _build_word_matches(scope, word_condition)]))
+    tiers = [*_build_prominent_tiers(scope, condition), *_build_obscure_tiers(scope, condition)]
+    return _build_statement(_EXACT_TITLES, _build_limited_union(*tiers, limit=30))
 
 
-def _build_word_matches(scope: Scope, word_condition: str) -> str:
-    """Select the best matches tier by tier. PostgreSQL skips the tiers after the LIMIT is met."""
-    tiers = [
-        f"""
+def _build_prominent_tiers(scope: Scope, condition: str) -> list[str]:
+    """Select word matches that are well known, or nearby in rings of growing grid cells."""
+    if scope == "nearby_places":
+        areas = [f"terms && CAST(:cells_{index} AS integer[])" for index in range(len(CELL_SIZES))]
+        return [
+            _build_tier(f"{PLACE_CONDITION} AND {outer} AND NOT {inner} AND {condition}", _DISTANCE)
+            for outer, inner in zip([*areas, "true"], ["false", *areas], strict=True)
+        ]
+    tiers = TIER_CONDITIONS[:2] if scope == "works" else [RANKED_PLACE_CONDITION]
+    return [_build_tier(f"{tier} AND {condition}") for tier in tiers]
+
+
+def _build_obscure_tiers(scope: Scope, condition: str) -> list[str]:
+    """Select the word matches that `_build_prominent_tiers` leaves out."""
+    tiers = {"works": TIER_CONDITIONS[2:], "places": [PLACE_CONDITION], "nearby_places": []}[scope]
+    return [_build_tier(f"{tier} AND {condition}", max_rows=_MAX_SAMPLED_ROWS) for tier in tiers]
+
+
+def _build_tier(
+    condition: str, order: str = "popularity DESC", max_rows: int = _MAX_SORTED_ROWS
+) -> str:
+    return f"""
         SELECT * FROM (
             SELECT {_COLUMNS} FROM catalog_titles
-            WHERE {tier_condition} AND {word_condition} AND {_CATEGORY_FILTER}
-            LIMIT {_MAX_SAMPLED_ROWS if index > 0 and scope == "works" else _MAX_SORTED_ROWS}
+            WHERE {condition} AND {_CATEGORY_FILTER} LIMIT {max_rows}
         ) AS tier
-        ORDER BY {_DISTANCE if scope == "nearby_places" else "popularity DESC"}
-        LIMIT {WORD_MATCH_LIMIT}
-        """
-        for index, tier_condition in enumerate(_list_tier_conditions(scope))
-    ]
-    return f"SELECT * FROM ({_build_union(tiers)}) AS tiers LIMIT {WORD_MATCH_LIMIT}"
+        ORDER BY {order}
+    """
 
 
-def _list_tier_conditions(scope: Scope) -> list[str]:
-    """Works are tiered by popularity, and nearby places by rings of growing grid cells."""
-    if scope == "works":
-        return list(TIER_CONDITIONS)
-    if scope == "places":
-        return [PLACE_CONDITION]
-    areas = [f"terms && CAST(:cells_{index} AS integer[])" for index in range(len(CELL_SIZES))]
-    rings = [
-        f"{outer} AND NOT {inner}"
-        for outer, inner in zip([*areas, "true"], ["false", *areas], strict=True)
-    ]
-    return [f"{PLACE_CONDITION} AND {ring}" for ring in rings]
+def _build_limited_union(*selects: str, limit: int = RESULT_LIMIT) -> str:
+    return f"SELECT * FROM ({_build_union(*selects)}) AS branches LIMIT {limit}"
 
 
-def _build_union(selects: list[str]) -> str:
+def _build_union(*selects: str) -> str:
     return " UNION ALL ".join(f"({select})" for select in selects)
+
+
+def _build_statement(*selects: str) -> TextClause:
+    """Select the fields of a Candidate for each row of `selects`."""
+    return text(f"""
+        SELECT CAST(entry_id AS text), match.title, title_key, match.creator, words, popularity,
+            match.lat, match.lng, entry.*
+        FROM ({_build_union(*selects)}) AS match, LATERAL (
+            SELECT {RESULT_COLUMNS} FROM catalog_entries WHERE id = match.entry_id OFFSET 0
+        ) AS entry
+    """)

@@ -1,0 +1,21 @@
+"""Index the words of the places that have a popularity."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    op.create_index(
+        "ix_catalog_titles_terms_ranked_places",
+        "catalog_titles",
+        ["terms"],
+        postgresql_using="gin",
+        postgresql_where=sa.text("category = 'place' AND popularity >= 18"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index("ix_catalog_titles_terms_ranked_places")
