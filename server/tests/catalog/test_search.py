@@ -74,6 +74,7 @@ def test_finds_partial_and_differently_spelled_titles(find_titles, query, expect
         ("onception", "Inception (2010)"),
         ("incpetion", "Inception (2010)"),
         ("jawz", "Jaws (1975)"),
+        ("jws", "Jaws (1975)"),
         ("teh matrix", "The Matrix (1999)"),
         ("thematrix", "The Matrix (1999)"),
         ("the dark night", "The Dark Knight (2008)"),

@@ -27,8 +27,9 @@ from sayso.core.read_pool import RowReader
 # Further words cost an index scan each and narrow the result no more than a filter does.
 _MAX_INDEXED_WORDS = 3
 _MAX_TITLE_WORDS = 8
-_MIN_SELECTIVE_WORDS = 2
 _MIN_SELECTIVE_LENGTH = 4
+# A shorter title key is one edit from thousands of titles.
+_MIN_MISSPELLED_TITLE_LENGTH = 4
 _YEAR = re.compile("(1[89]|20)[0-9]{2}")
 _LIKE_WILDCARD = re.compile(r"[\\%_]")
 
@@ -52,7 +53,7 @@ _TITLE_COLUMN_COUNT = Candidate._fields.index("result_row")
 async def fetch_direct_candidates(reader: RowReader, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` as typed, or as a whole with one typo."""
     text = query.title_key
-    allows_typo = len(text) >= MIN_TYPO_LENGTH and not _LIKE_WILDCARD.search(text)
+    allows_typo = len(text) >= _MIN_MISSPELLED_TITLE_LENGTH and not _LIKE_WILDCARD.search(text)
     lengths = range(len(text) - 1, len(text) + 2) if allows_typo else ()
     parameters = {
         **_build_scope_parameters(query),
@@ -157,12 +158,12 @@ def _get_scope(query: SearchQuery) -> statements.Scope:
 
 
 def _list_scope_terms(query: SearchQuery) -> list[int]:
-    """List the category's term, unless the words are selective enough to filter by category.
+    """List the category's term, unless a word is selective enough to filter by category.
 
     A category has the longest posting list of all, which costs more to scan than a few rows.
     """
-    long_words = {word for word in query.required_words if len(word) >= _MIN_SELECTIVE_LENGTH}
-    if query.category in WORK_CATEGORIES and len(long_words) < _MIN_SELECTIVE_WORDS:
+    is_selective = any(len(word) >= _MIN_SELECTIVE_LENGTH for word in query.required_words)
+    if query.category in WORK_CATEGORIES and not is_selective:
         return [build_category_term(query.category)]
     return []
 

@@ -22,6 +22,7 @@ _MAX_SORTED_ROWS = 2000
 # Hundreds of matches among the obscure titles only fill up the results, so a sample will do.
 _MAX_SAMPLED_ROWS = 60
 _MAX_SORTED_COMPLETIONS = 200
+_MAX_READ_COMPLETIONS = 100
 _COLUMNS = "entry_id, title, title_key, creator, words, popularity, lat, lng"
 _DISTANCE = "(lat - :lat) ^ 2 + ((lng - :lng) * cos(radians(:lat))) ^ 2"
 # Unlike `= ANY`, this cannot make the planner scan a whole category in the title key index.
@@ -53,7 +54,7 @@ _TITLE_COMPLETIONS = f"""
                     AND title_key > :title_key AND title_key < :title_key || chr(1114111)
                 ORDER BY title_key, popularity DESC LIMIT {_MAX_SORTED_COMPLETIONS}
             ) AS completion
-        ORDER BY popularity DESC, length(title_key)
+        ORDER BY popularity DESC, length(title_key) LIMIT {_MAX_READ_COMPLETIONS}
     ) AS best, LATERAL (
         SELECT {_COLUMNS} FROM catalog_titles
         WHERE (category, title_key, popularity) = (best.category, best.title_key, best.popularity)
