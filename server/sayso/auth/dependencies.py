@@ -5,12 +5,13 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from starlette.requests import HTTPConnection
 
 from sayso.auth.session_reader import SessionReader
 from sayso.auth.sessions import AuthenticatedUser, authenticate_token
 from sayso.auth.tokens import verify_token
 from sayso.core.errors import SessionExpiredError
-from sayso.core.runtime import CurrentRuntime
+from sayso.core.runtime import CurrentRuntime, get_runtime
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -24,9 +25,10 @@ async def authenticate_request(
 
 
 async def open_session_reader(
-    runtime: CurrentRuntime, credentials: BearerCredentials
+    connection: HTTPConnection, credentials: BearerCredentials
 ) -> AsyncIterator[SessionReader]:
-    """Authenticate a read-only route. No response is sent before its session is checked."""
+    """Authenticate a read-only route. No result is sent before its session is checked."""
+    runtime = await get_runtime(connection)
     claims = verify_token(runtime.settings, _require_token(credentials))
     reader = SessionReader(runtime.read_pool, claims)
     yield reader

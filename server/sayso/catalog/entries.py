@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
@@ -17,7 +18,7 @@ RESULT_COLUMNS = f"""
     CAST(id AS text), category, title, year, creator, '{ARTWORK_PATH_PREFIX}' || artwork_name,
     description, rating, rating_source, trailer_url, season_count, address, lat, lng
 """
-_FIELD_NAMES = list(CatalogResult.model_fields)
+_JSON_KEYS = [to_camel(name) for name in CatalogResult.model_fields]
 _SELECT_RESULTS = text(
     f"SELECT {RESULT_COLUMNS} FROM catalog_entries WHERE id = ANY(CAST(:ids AS uuid[]))"
 )
@@ -35,9 +36,9 @@ def get_entries(session: Session, ids: Iterable[str]) -> dict[str, CatalogResult
 def fetch_results(session: Session, ids: list[str]) -> dict[str, CatalogResult]:
     """Return the entries by id. Each of `ids` must be a well-formed UUID."""
     rows = session.execute(_SELECT_RESULTS, {"ids": format_array(ids)}).all() if ids else []
-    return {result.id: result for result in map(parse_result, rows)}
+    return {row[0]: CatalogResult.model_validate(build_result_json(row)) for row in rows}
 
 
-def parse_result(row: Sequence[object]) -> CatalogResult:
-    """Convert a row of RESULT_COLUMNS."""
-    return CatalogResult.model_validate(dict(zip(_FIELD_NAMES, row, strict=True)))
+def build_result_json(row: Sequence[object]) -> dict[str, object]:
+    """Convert a row of RESULT_COLUMNS to the JSON form of a CatalogResult."""
+    return dict(zip(_JSON_KEYS, row, strict=True))

@@ -37,7 +37,7 @@ def find_titles():
 
         def find_titles(text, category="movie"):
             results = asyncio.run(search_entries(runtime.read_pool, text, category))
-            return [f"{result.title} ({result.year})" for result in results]
+            return [f"{result['title']} ({result['year']})" for result in results]
 
         yield find_titles
         runtime.close()

@@ -1,7 +1,6 @@
 """The entry point of catalog and place search."""
 
-from sayso.catalog.entries import parse_result
-from sayso.catalog.schemas import CatalogResult
+from sayso.catalog.entries import build_result_json
 from sayso.catalog.search.candidates import fetch_direct_candidates, fetch_relaxed_candidates
 from sayso.catalog.search.classification import MatchKind
 from sayso.catalog.search.query import Location, SearchQuery, parse_query
@@ -14,8 +13,8 @@ _MIN_WORD_MATCHES = 3
 
 async def search_entries(
     reader: RowReader, text: str, category: str | None = None, location: Location | None = None
-) -> list[CatalogResult]:
-    """Return the best entries for `text`. `location` biases a search of the category "place"."""
+) -> list[dict[str, object]]:
+    """Return the best entries for `text`, in JSON form. `location` biases a search of places."""
     query = parse_query(text, category, location)
     if not query.words:
         return []
@@ -23,7 +22,7 @@ async def search_entries(
     if _needs_relaxed_search(query, matches):
         matches += select_matches(query, await fetch_relaxed_candidates(reader, query))
     candidates = rank_matches(query, matches)[:RESULT_LIMIT]
-    return [parse_result(candidate.result_row) for candidate in candidates]
+    return [build_result_json(candidate.result_row) for candidate in candidates]
 
 
 def _needs_relaxed_search(query: SearchQuery, matches: list[Match]) -> bool:
