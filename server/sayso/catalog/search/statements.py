@@ -6,6 +6,7 @@ rest once the union's LIMIT is met. The statements rely on the planner settings 
 planning them takes longer than running them, and a LIMIT invites a sequential scan.
 """
 
+from collections.abc import Sequence
 from functools import cache
 from typing import Literal
 
@@ -18,9 +19,12 @@ from sayso.catalog.terms import CELL_SIZES
 Scope = Literal["works", "places", "nearby_places"]
 
 RESULT_LIMIT = 20
+# Beyond the exact titles. Branches can repeat a title, and ranking rejects some.
+_CANDIDATE_LIMIT = 30
 _MAX_SORTED_ROWS = 2000
 # Hundreds of matches among the obscure titles only fill up the results, so a sample will do.
 _MAX_SAMPLED_ROWS = 60
+# In each category, and in alphabetical order. The prominent tiers find the well-known rest.
 _MAX_SORTED_COMPLETIONS = 200
 _MAX_READ_COMPLETIONS = 100
 _COLUMNS = "entry_id, title, title_key, creator, words, popularity, lat, lng"
@@ -84,9 +88,8 @@ def build_direct_statement(scope: Scope) -> TextClause:
     )
     obscure_tiers = _build_obscure_tiers(scope, f"{condition} AND {_NO_COMPLETION_FILTER}")
     return _build_statement(
-        _EXACT_TITLES,
-        _build_limited_union(*_build_prominent_tiers(scope, condition)),
-        _build_limited_union(_TITLE_COMPLETIONS, _MISSPELLED_TITLES, *obscure_tiers),
+        _build_union(_build_prominent_tiers(scope, condition), RESULT_LIMIT),
+        _build_union([_TITLE_COMPLETIONS, _MISSPELLED_TITLES, *obscure_tiers], RESULT_LIMIT),
     )
 
 
@@ -96,8 +99,9 @@ def build_relaxed_statement(scope: Scope, group_count: int) -> TextClause:
     condition = " AND ".join(
         f"terms && CAST(:term_group_{index} AS integer[])" for index in range(group_count)
     )
-    tiers = [*_build_prominent_tiers(scope, condition), *_build_obscure_tiers(scope, condition)]
-    return _build_statement(_EXACT_TITLES, _build_limited_union(*tiers, limit=30))
+    return _build_statement(
+        *_build_prominent_tiers(scope, condition), *_build_obscure_tiers(scope, condition)
+    )
 
 
 def _build_prominent_tiers(scope: Scope, condition: str) -> list[str]:
@@ -130,20 +134,18 @@ def _build_tier(
     """
 
 
-def _build_limited_union(*selects: str, limit: int = RESULT_LIMIT) -> str:
-    return f"SELECT * FROM ({_build_union(*selects)}) AS branches LIMIT {limit}"
-
-
-def _build_union(*selects: str) -> str:
-    return " UNION ALL ".join(f"({select})" for select in selects)
+def _build_union(selects: Sequence[str], limit: int) -> str:
+    union = " UNION ALL ".join(f"({select})" for select in selects)
+    return f"SELECT * FROM ({union}) AS branches LIMIT {limit}"
 
 
 def _build_statement(*selects: str) -> TextClause:
-    """Select the fields of a Candidate for each row of `selects`."""
+    """Select the fields of a Candidate for the exact titles and the first rows of `selects`."""
     return text(f"""
         SELECT CAST(entry_id AS text), match.title, title_key, match.creator, words, popularity,
             match.lat, match.lng, entry.*
-        FROM ({_build_union(*selects)}) AS match, LATERAL (
-            SELECT {RESULT_COLUMNS} FROM catalog_entries WHERE id = match.entry_id OFFSET 0
-        ) AS entry
+        FROM (({_EXACT_TITLES}) UNION ALL ({_build_union(selects, _CANDIDATE_LIMIT)})) AS match,
+            LATERAL (
+                SELECT {RESULT_COLUMNS} FROM catalog_entries WHERE id = match.entry_id OFFSET 0
+            ) AS entry
     """)
