@@ -2,10 +2,11 @@ import gzip
 import json
 
 import pytest
+from sqlalchemy import text
 from typer.testing import CliRunner
 
 from dev.processes import build_environment
-from sayso.catalog.loading import batch
+from sayso.catalog.loading import batch, pipeline
 from sayso.catalog.loading.pipeline import load_catalog
 from sayso.catalog.loading.report import DumpFormatError
 from sayso.catalog.readers.formats import DumpFormat
@@ -113,6 +114,22 @@ def test_search_answers_while_its_entry_is_being_rewritten(runtime, search_title
     monkeypatch.setattr(batch, "insert_entries", search_and_insert)
     assert load_rows(runtime, {"title": "Dune", "rating": 8}).updated_count == 1
     assert titles_during_load == ["Dune"]
+
+
+def test_no_transaction_of_the_load_holds_back_its_vacuum(runtime, monkeypatch):
+    count_transactions = text("""
+        SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND state = 'idle in transaction'
+    """)
+    transaction_counts = []
+
+    def record_transaction_count(engine):
+        with engine.connect() as connection:
+            transaction_counts.append(connection.scalar(count_transactions))
+
+    monkeypatch.setattr(pipeline, "vacuum_catalog_tables", record_transaction_count)
+    load_rows(runtime, {"title": "Dune"})
+    assert transaction_counts == [0]
 
 
 def test_command_prints_the_counts_and_the_bad_rows(run_load, tmp_path):
