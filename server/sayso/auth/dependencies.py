@@ -4,13 +4,14 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends
+from fastapi.exceptions import RequestValidationError
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from starlette.requests import HTTPConnection
 
 from sayso.auth.session_reader import SessionReader
 from sayso.auth.sessions import AuthenticatedUser, authenticate_token
 from sayso.auth.tokens import verify_token
-from sayso.core.errors import SessionExpiredError
+from sayso.core.errors import InvalidRequestError, SessionExpiredError
 from sayso.core.runtime import CurrentRuntime, get_runtime
 
 BearerCredentials = Annotated[
@@ -31,7 +32,12 @@ async def open_session_reader(
     runtime = await get_runtime(connection)
     claims = verify_token(runtime.settings, _require_token(credentials))
     reader = SessionReader(runtime.read_pool, claims)
-    yield reader
+    try:
+        yield reader
+    except (RequestValidationError, InvalidRequestError):
+        # As on every private route, a revoked session takes precedence over a bad parameter.
+        await reader.require_session()
+        raise
     await reader.require_session()
 
 

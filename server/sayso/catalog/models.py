@@ -20,6 +20,7 @@ TIER_CONDITIONS = tuple(
     f"category <> 'place' AND popularity < {upper} AND popularity >= {lower}"
     for upper, lower in pairwise((1000, *TIER_THRESHOLDS, 0))
 )
+POPULAR_CONDITION = f"popularity >= {TIER_THRESHOLDS[1]}"
 # An entry that no source ranks scores less than this.
 MIN_RANKED_POPULARITY = 18
 PLACE_CONDITION = "category = 'place'"
@@ -75,6 +76,13 @@ class CatalogTitle(Base):
     __tablename__ = "catalog_titles"
     __table_args__ = (
         Index("ix_catalog_titles_title_key", "category", "title_key", text("popularity DESC")),
+        Index(
+            "ix_catalog_titles_popular_title_key",
+            "category",
+            "title_key",
+            text("popularity DESC"),
+            postgresql_where=text(POPULAR_CONDITION),
+        ),
         Index("ix_catalog_titles_typo_keys", "typo_keys", postgresql_using="gin"),
         *(
             Index(

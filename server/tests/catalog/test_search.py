@@ -179,6 +179,12 @@ def test_category_restricts_the_results_of_several_long_words(find_titles):
     assert "Dune (1965)" not in find_titles("frank herbert", "movie")
 
 
-def test_titles_that_begin_with_the_query_precede_a_title_one_typo_away(find_titles):
-    titles = find_titles("heav")
-    assert titles.index("Heaven Sent (1961)") < titles.index("Heat (1995)")
+def test_popular_title_one_typo_away_precedes_obscure_completions(find_titles):
+    assert find_titles("heav")[0] == "Heat (1995)"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"), [("the wre", "The Wire (2002)"), ("dak", "Dark (2017)")]
+)
+def test_four_letter_title_tolerates_a_missing_letter(find_titles, query, expected):
+    assert find_titles(query, "tv")[0] == expected

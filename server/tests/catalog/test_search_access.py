@@ -23,6 +23,15 @@ def test_search_is_refused_right_after_sign_out(account, search, path, query):
     assert get_error(account.client.get(path, params={"query": query})) == (401, "session_expired")
 
 
+@pytest.mark.parametrize("parameters", [{"query": ""}, {"query": "dune", "lat": 1}])
+def test_revoked_session_is_reported_before_an_invalid_parameter(account, parameters):
+    account.client.delete("/auth/sessions/current").raise_for_status()
+
+    response = account.client.get("/places/search", params=parameters)
+
+    assert get_error(response) == (401, "session_expired")
+
+
 @pytest.mark.parametrize("path", PATHS)
 def test_search_reports_a_deleted_account(account, path):
     account.client.delete("/account").raise_for_status()

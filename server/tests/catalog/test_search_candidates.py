@@ -18,8 +18,30 @@ def test_best_known_completion_leads_whatever_its_alphabetical_position(runtime,
 
 
 def test_completions_without_the_typed_article_leave_room_for_those_with_it(runtime, search_titles):
-    load_rows(runtime, *build_rows("Tide {}", 50), {"title": "The Tightrope Walker"})
-    assert search_titles("the ti")[0] == "The Tightrope Walker"
+    load_rows(
+        runtime, *build_rows("Tide {} of the Sea", 50), {"title": "The Tightrope Walker of Paris"}
+    )
+    assert search_titles("the ti")[0] == "The Tightrope Walker of Paris"
+
+
+def test_popular_completion_is_found_behind_many_completions_and_word_matches(
+    runtime, search_titles
+):
+    load_rows(
+        runtime,
+        *build_rows("Christmas {}", 250),
+        *build_rows("Film {}", 25, creator="Chris Lee", popularity=10),
+        {"title": "Chronicle", "popularity": 9},
+    )
+    assert search_titles("chr")[0] == "Chronicle"
+
+
+def test_branches_of_a_chain_fill_the_results(runtime, search):
+    branches = [
+        {"category": "place", "title": "Fika", "address": f"{n} Main St"} for n in range(30)
+    ]
+    load_rows(runtime, *branches)
+    assert len(search("fika", "/places/search")) == 20
 
 
 def test_completions_are_not_counted_again_as_word_matches(runtime, search_titles):

@@ -67,7 +67,7 @@ def load_catalog(
             with runtime.transaction() as session:
                 session.execute(_LOAD_SETTINGS)
                 update_vocabulary(session)
-    # VACUUM would skip every row written since the lock's transaction began.
+    # Runs after the lock is released: its open transaction would make VACUUM skip the new rows.
     vacuum_catalog_tables(runtime.engine)
     return context.report
 

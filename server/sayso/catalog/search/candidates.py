@@ -28,8 +28,6 @@ from sayso.core.read_pool import RowReader
 _MAX_INDEXED_WORDS = 3
 _MAX_TITLE_WORDS = 8
 _MIN_SELECTIVE_LENGTH = 4
-# A shorter title key is one edit from thousands of titles.
-_MIN_MISSPELLED_TITLE_LENGTH = 4
 _YEAR = re.compile("(1[89]|20)[0-9]{2}")
 _LIKE_WILDCARD = re.compile(r"[\\%_]")
 
@@ -53,7 +51,7 @@ _TITLE_COLUMN_COUNT = Candidate._fields.index("result_row")
 async def fetch_direct_candidates(reader: RowReader, query: SearchQuery) -> list[Candidate]:
     """Fetch the titles that match `query` as typed, or as a whole with one typo."""
     text = query.title_key
-    allows_typo = len(text) >= _MIN_MISSPELLED_TITLE_LENGTH and not _LIKE_WILDCARD.search(text)
+    allows_typo = len(text) >= MIN_TYPO_LENGTH and not _LIKE_WILDCARD.search(text)
     lengths = range(len(text) - 1, len(text) + 2) if allows_typo else ()
     parameters = {
         **_build_scope_parameters(query),
@@ -171,7 +169,7 @@ def _list_scope_terms(query: SearchQuery) -> list[int]:
 def _build_scope_parameters(query: SearchQuery) -> dict[str, object]:
     parameters: dict[str, object] = {
         "categories": [query.category] if query.category else list(WORK_CATEGORIES),
-        "title_limit": 15 if query.category else 6,
+        "title_limit": statements.RESULT_LIMIT if query.category else 6,
     }
     if query.location:
         parameters |= query.location._asdict()

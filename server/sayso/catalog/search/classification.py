@@ -38,10 +38,10 @@ class MatchKind(IntEnum):
     TITLE_PREFIX_IGNORING_SPACES = 26
     TITLE_PHRASE = 25
     WORDS = 12
+    UNLIKELY_TYPO = 10
+    """A misspelled title, for a query that also begins several titles."""
     MISSPELLED_WORDS = -10
     TITLE_WITH_UNKNOWN_WORDS = -20
-    UNLIKELY_TYPO = -45
-    """A misspelled title, for a query that also begins several titles."""
 
 
 def classify_match(query: SearchQuery, candidate: Candidate) -> MatchKind | None:

@@ -56,7 +56,10 @@ def rank_matches(query: SearchQuery, matches: list[Match]) -> list[Candidate]:
     if query.location is None and not is_broad:
         leader = next((match for match in ranked if match.kind in _WHOLE_TITLE_KINDS), None)
         ranked = [leader, *ranked] if leader else ranked
-    return list({candidate.entry_id: candidate for _, candidate in ranked}.values())
+    best_candidates: dict[str, Candidate] = {}
+    for _, candidate in ranked:
+        best_candidates.setdefault(candidate.entry_id, candidate)
+    return list(best_candidates.values())
 
 
 def _demote_unlikely_typos(matches: list[Match]) -> list[Match]:

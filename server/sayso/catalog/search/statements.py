@@ -13,18 +13,22 @@ from typing import Literal
 from sqlalchemy import TextClause, text
 
 from sayso.catalog.entries import RESULT_COLUMNS
-from sayso.catalog.models import PLACE_CONDITION, RANKED_PLACE_CONDITION, TIER_CONDITIONS
+from sayso.catalog.models import (
+    PLACE_CONDITION,
+    POPULAR_CONDITION,
+    RANKED_PLACE_CONDITION,
+    TIER_CONDITIONS,
+)
 from sayso.catalog.terms import CELL_SIZES
 
 Scope = Literal["works", "places", "nearby_places"]
 
 RESULT_LIMIT = 20
-# Beyond the exact titles. Branches can repeat a title, and ranking rejects some.
+# The rows besides the exact titles. Branches can repeat a title, and ranking rejects some.
 _CANDIDATE_LIMIT = 30
 _MAX_SORTED_ROWS = 2000
-# Hundreds of matches among the obscure titles only fill up the results, so a sample will do.
+# Hundreds of matches in a fallback tier only fill up the results, so a sample will do.
 _MAX_SAMPLED_ROWS = 60
-# In each category, and in alphabetical order. The prominent tiers find the well-known rest.
 _MAX_SORTED_COMPLETIONS = 200
 _MAX_READ_COMPLETIONS = 100
 _COLUMNS = "entry_id, title, title_key, creator, words, popularity, lat, lng"
@@ -33,7 +37,7 @@ _DISTANCE = "(lat - :lat) ^ 2 + ((lng - :lng) * cos(radians(:lat))) ^ 2"
 _CATEGORY_FILTER = "array_position(CAST(:categories AS text[]), category) IS NOT NULL"
 # A title key has no article, so the one that the query begins with is compared separately.
 _ARTICLE_FILTER = "starts_with(title, :article)"
-# Keeps the branches after _TITLE_COMPLETIONS from filling their LIMIT with its rows again.
+# Completions have their own branch, and would otherwise fill the LIMIT of the later ones too.
 _NO_COMPLETION_FILTER = f"NOT (starts_with(title_key, :title_key) AND {_ARTICLE_FILTER})"
 
 _EXACT_TITLES = f"""
@@ -46,18 +50,23 @@ _EXACT_TITLES = f"""
             ORDER BY popularity DESC LIMIT :title_limit
         ) AS match
 """
+# The keys are read in alphabetical order, so the popular titles need a LIMIT of their own.
+_COMPLETION_KEYS = " UNION ALL ".join(
+    f"""(
+        SELECT DISTINCT title_key, popularity FROM catalog_titles
+        WHERE {condition} AND category = scope.category
+            AND title_key > :title_key AND title_key < :title_key || chr(1114111)
+        ORDER BY title_key, popularity DESC LIMIT {_MAX_SORTED_COMPLETIONS}
+    )"""
+    for condition in (POPULAR_CONDITION, f"NOT {POPULAR_CONDITION}")
+)
 # Sorts the keys in the index, so that only the rows of the most popular ones are read.
 _TITLE_COMPLETIONS = f"""
     SELECT match.*
     FROM (
         SELECT scope.category, completion.*
         FROM unnest(CAST(:categories AS text[])) AS scope(category),
-            LATERAL (
-                SELECT DISTINCT title_key, popularity FROM catalog_titles
-                WHERE category = scope.category
-                    AND title_key > :title_key AND title_key < :title_key || chr(1114111)
-                ORDER BY title_key, popularity DESC LIMIT {_MAX_SORTED_COMPLETIONS}
-            ) AS completion
+            LATERAL ({_COMPLETION_KEYS}) AS completion
         ORDER BY popularity DESC, length(title_key) LIMIT {_MAX_READ_COMPLETIONS}
     ) AS best, LATERAL (
         SELECT {_COLUMNS} FROM catalog_titles
@@ -82,14 +91,18 @@ SIMILAR_STEMS = text(
 
 @cache
 def build_direct_statement(scope: Scope) -> TextClause:
-    """Build the statement for titles that equal, contain, continue or resemble the query."""
+    """Build the statement for titles that equal, contain, continue or resemble the query.
+
+    The primary tiers cannot take every row of _CANDIDATE_LIMIT, so completions always have room.
+    Typos and the fallback tiers are read only if the completions leave some.
+    """
     condition = (
         "terms @> CAST(:terms AS integer[]) AND words LIKE ALL(CAST(:word_patterns AS text[]))"
     )
-    obscure_tiers = _build_obscure_tiers(scope, f"{condition} AND {_NO_COMPLETION_FILTER}")
+    fallback_tiers = _build_fallback_tiers(scope, f"{condition} AND {_NO_COMPLETION_FILTER}")
     return _build_statement(
-        _build_union(_build_prominent_tiers(scope, condition), RESULT_LIMIT),
-        _build_union([_TITLE_COMPLETIONS, _MISSPELLED_TITLES, *obscure_tiers], RESULT_LIMIT),
+        _build_union(_build_primary_tiers(scope, condition), RESULT_LIMIT),
+        _build_union([_TITLE_COMPLETIONS, _MISSPELLED_TITLES, *fallback_tiers], RESULT_LIMIT),
     )
 
 
@@ -100,12 +113,12 @@ def build_relaxed_statement(scope: Scope, group_count: int) -> TextClause:
         f"terms && CAST(:term_group_{index} AS integer[])" for index in range(group_count)
     )
     return _build_statement(
-        *_build_prominent_tiers(scope, condition), *_build_obscure_tiers(scope, condition)
+        *_build_primary_tiers(scope, condition), *_build_fallback_tiers(scope, condition)
     )
 
 
-def _build_prominent_tiers(scope: Scope, condition: str) -> list[str]:
-    """Select word matches that are well known, or nearby in rings of growing grid cells."""
+def _build_primary_tiers(scope: Scope, condition: str) -> list[str]:
+    """Select word matches that are popular, or nearby in rings of growing grid cells."""
     if scope == "nearby_places":
         areas = [f"terms && CAST(:cells_{index} AS integer[])" for index in range(len(CELL_SIZES))]
         return [
@@ -116,8 +129,8 @@ def _build_prominent_tiers(scope: Scope, condition: str) -> list[str]:
     return [_build_tier(f"{tier} AND {condition}") for tier in tiers]
 
 
-def _build_obscure_tiers(scope: Scope, condition: str) -> list[str]:
-    """Select the word matches that `_build_prominent_tiers` leaves out."""
+def _build_fallback_tiers(scope: Scope, condition: str) -> list[str]:
+    """Select the word matches that `_build_primary_tiers` leaves out."""
     tiers = {"works": TIER_CONDITIONS[2:], "places": [PLACE_CONDITION], "nearby_places": []}[scope]
     return [_build_tier(f"{tier} AND {condition}", max_rows=_MAX_SAMPLED_ROWS) for tier in tiers]
 

@@ -1,4 +1,4 @@
-"""Index the words of the places that have a popularity."""
+"""Index the keys of popular titles, and the words of the places that have a popularity."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -8,6 +8,12 @@ down_revision = "0005"
 
 
 def upgrade() -> None:
+    op.create_index(
+        "ix_catalog_titles_popular_title_key",
+        "catalog_titles",
+        ["category", "title_key", sa.text("popularity DESC")],
+        postgresql_where=sa.text("popularity >= 52"),
+    )
     op.create_index(
         "ix_catalog_titles_terms_ranked_places",
         "catalog_titles",
@@ -19,3 +25,4 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index("ix_catalog_titles_terms_ranked_places")
+    op.drop_index("ix_catalog_titles_popular_title_key")
