@@ -21,7 +21,8 @@ from sayso.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
-Connection = psycopg.AsyncConnection[TupleRow]
+# The default cursor would parse the placeholders of a long statement on every execution.
+Cursor = psycopg.AsyncRawCursor[TupleRow]
 
 # Includes the wait for a free connection.
 TIMEOUT_SECONDS = 30
@@ -42,7 +43,8 @@ class ReadPool:
         url = settings.sqlalchemy_url.set(drivername="postgresql")
         self._url = url.render_as_string(hide_password=False)
         self._slots = asyncio.Semaphore(settings.database_pool_size)
-        self._idle_connections: list[Connection] = []
+        # Each connection keeps one cursor, which reuses its adapters when a statement repeats.
+        self._idle_cursors: list[Cursor] = []
 
     async def fetch_rows(
         self, statement: ClauseElement, parameters: Mapping[str, object]
@@ -53,9 +55,9 @@ class ReadPool:
         try:
             async with asyncio.timeout(TIMEOUT_SECONDS), self._slots:
                 # The latest connection has its prepared statements in cache.
-                if self._idle_connections:
+                if self._idle_cursors:
                     with suppress(psycopg.OperationalError):
-                        return await self._run_statement(self._idle_connections.pop(), sql, values)
+                        return await self._run_statement(self._idle_cursors.pop(), sql, values)
                     # The idle connections broke together, as when PostgreSQL restarts.
                     self.close()
                 return await self._run_statement(await self._connect(), sql, values)
@@ -64,30 +66,27 @@ class ReadPool:
             raise ServiceUnavailableError from error
 
     def close(self) -> None:
-        while self._idle_connections:
-            self._idle_connections.pop().pgconn.finish()
+        while self._idle_cursors:
+            self._idle_cursors.pop().connection.pgconn.finish()
 
-    async def _connect(self) -> Connection:
+    async def _connect(self) -> Cursor:
         options = build_connection_options(_PLANNER_OPTIONS)
-        # The default cursor would parse the placeholders of a long statement on every execution.
-        return await Connection.connect(
-            self._url,
-            autocommit=True,
-            prepare_threshold=0,
-            cursor_factory=psycopg.AsyncRawCursor,
-            **options,
+        connection = await psycopg.AsyncConnection.connect(
+            self._url, autocommit=True, prepare_threshold=0, **options
         )
+        return Cursor(connection)
 
     async def _run_statement(
-        self, connection: Connection, sql: bytes, values: list[object]
+        self, cursor: Cursor, sql: bytes, values: list[object]
     ) -> list[TupleRow]:
-        """Return `connection` to the pool only if the statement succeeds."""
+        """Return `cursor` to the pool only if the statement succeeds."""
         try:
-            rows = await (await connection.execute(sql, values)).fetchall()
+            await cursor.execute(sql, values, binary=True)
+            rows = await cursor.fetchall()
         except BaseException:
-            connection.pgconn.finish()
+            cursor.connection.pgconn.finish()
             raise
-        self._idle_connections.append(connection)
+        self._idle_cursors.append(cursor)
         return rows
 
 
