@@ -101,7 +101,7 @@ def build_routes() -> FastAPI:
     )
     for router in PRIVATE_ROUTERS:
         private_router.include_router(router)
-    # Routes are tried in order, and search is requested on every keystroke.
+    # Routes are tried in order, and search is the one that users wait for as they type.
     for router in (search.router, *PUBLIC_ROUTERS, private_router):
         app.include_router(router, prefix=API_PREFIX)
     return app
